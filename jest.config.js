@@ -1,0 +1,39 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/react-native-skia',
+  'lucide-react-native',
+  'd3-',
+  'internmap',
+]
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, '/node_modules/@react-native/babel-preset/'],
+}
+
+function createScreenProject(platform, testMatch) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    transform: { '\\.mjs$': 'babel-jest' },
+    setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  }
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+  projects: [
+    { ...sharedConfig, displayName: 'unit', testMatch: ['<rootDir>/{src,dev,tests}/**/*.test.ts'] },
+    createScreenProject('ios', ['<rootDir>/tests/{acceptance,screens}/**/*.test.tsx']),
+    createScreenProject('android', ['<rootDir>/tests/{acceptance,android}/**/*.test.tsx']),
+  ],
+}
