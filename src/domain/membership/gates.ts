@@ -1,0 +1,12 @@
+import { z } from 'zod'
+
+/** The features that need membership. */
+export const gateSchema = z.enum(['categories', 'chartRanges', 'cloudBackup'])
+
+export type Gate = z.infer<typeof gateSchema>
+
+export const FREE_CATEGORY_LIMIT = 5
+
+export function canCreateCategory(activeCategoryCount: number, isMember: boolean): boolean {
+  return isMember || activeCategoryCount < FREE_CATEGORY_LIMIT
+}
