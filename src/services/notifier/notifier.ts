@@ -1,0 +1,5 @@
+export type NotificationPermission = 'undecided' | 'granted' | 'denied'
+
+export interface Notifier {
+  getPermission: () => Promise<NotificationPermission>
+}

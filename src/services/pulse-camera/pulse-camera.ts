@@ -1,0 +1,3 @@
+export interface PulseCamera {
+  isSupported: () => Promise<boolean>
+}
