@@ -1,0 +1,3 @@
+export default function DrinkRoute(): null {
+  return null
+}

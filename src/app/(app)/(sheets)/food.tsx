@@ -1,0 +1,3 @@
+export default function FoodRoute(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function MembershipRoute(): null {
+  return null
+}

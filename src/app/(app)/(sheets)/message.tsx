@@ -1,0 +1,3 @@
+export default function MessageRoute(): null {
+  return null
+}

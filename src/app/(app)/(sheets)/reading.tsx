@@ -1,0 +1,3 @@
+export default function ReadingRoute(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function RemindersRoute(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function WeightGoalRoute(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function WeightRoute(): null {
+  return null
+}

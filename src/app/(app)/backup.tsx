@@ -1,0 +1,3 @@
+export default function BackupRoute(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function DayRoute(): null {
+  return null
+}

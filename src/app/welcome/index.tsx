@@ -1,0 +1,3 @@
+export default function WelcomeRoute(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function FirstLaunchRestoreRoute(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export default function SetupRoute(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function BackupBanner(): null {
+  return null
+}

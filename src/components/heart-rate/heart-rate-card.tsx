@@ -1,0 +1,3 @@
+export function HeartRateCard(): null {
+  return null
+}

@@ -1,0 +1,3 @@
+export function MembershipCard(): null {
+  return null
+}

@@ -1,0 +1,27 @@
+import type { ReactElement, Ref } from 'react'
+import type { TextInputProps } from 'react-native'
+import type { TextVariant } from '@/theme/typography'
+import { TextInput } from 'react-native'
+import { useColors } from '@/hooks/use-theme'
+import { getMaxFontScale, typography } from '@/theme/typography'
+
+export interface AppTextInputProps extends TextInputProps {
+  variant?: TextVariant
+  ref?: Ref<TextInput>
+}
+
+export function AppTextInput({ variant = 'body', style, ...inputProps }: AppTextInputProps): ReactElement {
+  const colors = useColors()
+  // lineHeight is omitted because it shifts the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = typography[variant]
+
+  return (
+    <TextInput
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.water}
+      style={[{ fontFamily, fontSize, color: colors.text, padding: 0 }, style]}
+      {...inputProps}
+    />
+  )
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import { useEffect } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { useColors } from '@/hooks/use-theme'
+import { spacing } from '@/theme/metrics'
+import { AppText } from './app-text'
+
+/** Renders nothing without a message. */
+export function FieldError({ children: message }: { children?: string | null }): ReactElement | null {
+  const colors = useColors()
+
+  useEffect(() => {
+    if (message)
+      AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+
+  if (!message)
+    return null
+  return (
+    <View style={styles.error}>
+      <CircleAlert size={16} color={colors.error} style={styles.icon} />
+      <AppText role="alert" variant="secondary" color="error" style={styles.message}>{message}</AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: 6, paddingBottom: spacing.xs },
+  icon: { marginTop: 2 },
+  message: { flexShrink: 1 },
+})

@@ -1,0 +1,3 @@
+export function WeightGoalRow(): null {
+  return null
+}

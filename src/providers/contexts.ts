@@ -1,0 +1,12 @@
+import type { Formatter } from '@/domain/format/formatter'
+import type { Services } from '@/services/services'
+import type { Stores } from '@/stores/create-stores'
+import type { ColorScheme } from '@/theme/colors'
+import { createContext } from 'react'
+
+export const ServicesContext = createContext<Services | null>(null)
+export const StoresContext = createContext<Stores | null>(null)
+export const FormatterContext = createContext<Formatter | null>(null)
+
+/** null outside AppProviders, where the system's scheme applies. */
+export const ColorSchemeContext = createContext<ColorScheme | null>(null)
