@@ -1,0 +1,3 @@
+import { captureScreenState } from '../support/screenshots'
+
+captureScreenState('today', { path: '/', options: { historyDayCount: 90 } })
