@@ -1,6 +1,6 @@
 import type { RegionalPreferences } from '@/domain/format/regional-preferences'
 import type { LocalDate } from '@/domain/time/local-date'
-import type { Timestamp } from '@/domain/time/timestamp'
+import type { Now, Timestamp } from '@/domain/time/timestamp'
 import { useStore } from 'zustand'
 import { useStores } from './use-app-context'
 
@@ -15,4 +15,9 @@ export function useCurrentTimestamp(): Timestamp {
 
 export function useRegionalPreferences(): RegionalPreferences {
   return useStore(useStores().clock, state => state.preferences)
+}
+
+/** Returns the function that reads the device clock, for validation and saving. */
+export function useClockReader(): () => Now {
+  return useStore(useStores().clock, state => state.readNow)
 }

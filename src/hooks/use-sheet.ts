@@ -1,9 +1,18 @@
+import type { Confirmation } from '@/services/system/system'
 import { useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useRef, useState } from 'react'
 import { playHaptic } from './haptics'
 import { SAVE_ERROR_MESSAGE } from './toast'
 import { useServices } from './use-app-context'
+
+export const DISCARD_CONFIRMATION: Confirmation = {
+  title: 'Discard changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+}
 
 /** Stores the sheet's content. Returning false keeps the sheet open, as after a declined confirmation. */
 type SheetWrite = () => void | boolean | Promise<void | boolean>
@@ -32,13 +41,7 @@ export function useSheet(hasUnsavedInput: boolean): SheetControls {
   const [saveError, setSaveError] = useState<string | null>(null)
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const canLeave = phase.current === 'saved' || await system.confirm({
-      title: 'Discard changes?',
-      message: 'What you entered here has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    })
+    const canLeave = phase.current === 'saved' || await system.confirm(DISCARD_CONFIRMATION)
     if (canLeave)
       navigation.dispatch(data.action)
   })

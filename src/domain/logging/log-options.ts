@@ -1,4 +1,5 @@
 import type { BeverageCategory, FoodCategory } from '@/domain/categories/category-schemas'
+import type { DrinkEntry, FoodEntry } from '@/domain/entries/entry-schemas'
 import { findActiveCategoryByName, getCategoryLabel, listActiveCategories, PLAIN_CATEGORY_NAMES } from '@/domain/categories/category-rules'
 
 /** What one tap logs: a category, or with categoryId null plain Water or Other food. */
@@ -44,4 +45,14 @@ export function getFirstDrinkOption(categories: readonly BeverageCategory[]): Dr
 /** Returns the foods in the user's order, without Other food. */
 export function listFoodOptions(categories: readonly FoodCategory[]): FoodOption[] {
   return listActiveCategories(categories).map(toFoodOption)
+}
+
+export function getStoredDrinkOption({ categoryId, volumeMl }: DrinkEntry, categories: readonly BeverageCategory[]): DrinkOption {
+  const { name, icon } = getCategoryLabel('drink', categories, categoryId)
+  return { kind: 'drink', categoryId, name, icon, volumeMl }
+}
+
+export function getStoredFoodOption({ categoryId, kcal }: FoodEntry, categories: readonly FoodCategory[]): FoodOption {
+  const { name, icon } = getCategoryLabel('food', categories, categoryId)
+  return { kind: 'food', categoryId, name, icon, kcal }
 }
