@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { CategoryKind } from '@/domain/categories/category-schemas'
+import type { ColorName } from '@/theme/colors'
 import Apple from 'lucide-react-native/icons/apple'
 import Banana from 'lucide-react-native/icons/banana'
 import Bean from 'lucide-react-native/icons/bean'
@@ -80,6 +81,8 @@ export const CATEGORY_ICONS: Record<CategoryKind, Record<string, LucideIcon>> = 
     'popcorn': Popcorn,
   },
 }
+
+export const CATEGORY_COLORS: Record<CategoryKind, ColorName> = { drink: 'water', food: 'food' }
 
 const FALLBACK_ICONS: Record<CategoryKind, LucideIcon> = { drink: GlassWater, food: Utensils }
 
