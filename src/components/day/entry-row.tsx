@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react'
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import type { TimedEntry } from '@/domain/entries/timeline'
+import { router } from 'expo-router'
+import Trash from 'lucide-react-native/icons/trash'
+import { useRef } from 'react'
+import { View } from 'react-native'
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { ListRow } from '@/components/ui/list-row'
+import { QuantityText } from '@/components/ui/quantity-text'
+import { getTimeOfDay } from '@/domain/time/timestamp'
+import { playHaptic } from '@/hooks/haptics'
+import { runWithErrorToast } from '@/hooks/toast'
+import { useFormatter } from '@/hooks/use-app-context'
+import { useBeverageCategories, useFoodCategories } from '@/hooks/use-categories'
+import { createThemedStyles, useColors } from '@/hooks/use-theme'
+import { useUndoableChange } from '@/hooks/use-undoable-change'
+import { spacing } from '@/theme/metrics'
+import { describeEntry } from './describe-entry'
+
+const DELETE_SWIPE_DISTANCE = 120
+
+function DeleteBackground(): ReactElement {
+  const styles = useStyles()
+  const colors = useColors()
+  return <View aria-hidden style={styles.deleteBackground}><Trash size={20} color={colors.textInverse} /></View>
+}
+
+/** A tap edits entry, and a swipe to the left deletes it. */
+export function EntryRow({ entry }: { entry: TimedEntry }): ReactElement {
+  const styles = useStyles()
+  const formatter = useFormatter()
+  const applyUndoableChange = useUndoableChange()
+  const swipeableRef = useRef<SwipeableMethods>(null)
+  const context = { formatter, beverageCategories: useBeverageCategories(), foodCategories: useFoodCategories() }
+  const { icon, color, title, details, quantity, editorPath } = describeEntry(entry, context)
+  const subtitle = [formatter.formatTime(getTimeOfDay(entry.row.at)), ...details].filter(Boolean).join(' · ')
+  const summary = quantity ? `${title}, ${quantity.text}` : title
+
+  function deleteEntry(): void {
+    playHaptic('impact')
+    // The row stays when the write fails, so it is closed first.
+    swipeableRef.current?.reset()
+    runWithErrorToast(() => applyUndoableChange({ removed: [entry] }, `${summary} deleted`))
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={DELETE_SWIPE_DISTANCE}
+      overshootRight={false}
+      renderRightActions={() => <DeleteBackground />}
+      onSwipeableOpen={deleteEntry}
+      childrenContainerStyle={styles.row}
+    >
+      <ListRow
+        icon={icon}
+        color={color}
+        title={title}
+        subtitle={subtitle}
+        trailing={<View>{quantity && <QuantityText quantity={quantity} />}</View>}
+        aria-label={`${summary}, ${subtitle}`}
+        accessibilityHint="Opens the entry for editing"
+        accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
+        onAccessibilityAction={deleteEntry}
+        onPress={() => router.navigate({ pathname: editorPath, params: { date: entry.row.localDate, id: entry.row.id } })}
+      />
+    </Swipeable>
+  )
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { backgroundColor: colors.card },
+  deleteBackground: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', paddingHorizontal: spacing.xxl, backgroundColor: colors.error },
+}))
