@@ -1,3 +1,43 @@
-export default function WelcomeRoute(): null {
-  return null
+import type { ReactElement } from 'react'
+import type { Feature } from '@/components/ui/feature-row'
+import { router } from 'expo-router'
+import Droplet from 'lucide-react-native/icons/droplet'
+import HeartPulse from 'lucide-react-native/icons/heart-pulse'
+import Lock from 'lucide-react-native/icons/lock'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { DisclaimerCard } from '@/components/settings/disclaimer-card'
+import { AppIcon } from '@/components/ui/app-icon'
+import { AppText } from '@/components/ui/app-text'
+import { Button } from '@/components/ui/button'
+import { FeatureRow } from '@/components/ui/feature-row'
+import { spacing } from '@/theme/metrics'
+
+const FEATURES: Feature[] = [
+  { icon: Droplet, color: 'water', title: 'Log in one tap', description: 'Your own drinks and meals' },
+  { icon: HeartPulse, color: 'heartRate', title: 'See how you change', description: 'Water, food, weight and heart rate' },
+  { icon: Lock, color: 'success', title: 'Private by design', description: 'No account. It stays on your phone.' },
+]
+
+export default function WelcomeRoute(): ReactElement {
+  const insets = useSafeAreaInsets()
+
+  // The button scrolls with the disclaimer, so it cannot be pressed while the disclaimer is off screen.
+  return (
+    <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View style={styles.introduction}>
+        <AppIcon />
+        <AppText role="heading" variant="title" style={styles.title}>{'Welcome to\nBrimwell'}</AppText>
+        {FEATURES.map(feature => <FeatureRow key={feature.title} {...feature} />)}
+      </View>
+      <DisclaimerCard />
+      <Button label="Accept and continue" onPress={() => router.navigate('/welcome/setup')} />
+    </ScrollView>
+  )
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, paddingHorizontal: spacing.md, paddingVertical: spacing.xxl },
+  title: { marginTop: spacing.sm, fontSize: 36, lineHeight: 42 },
+})
