@@ -10,6 +10,6 @@ module.exports = {
   version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: '../src/assets/splash-icon.png' },
+  web: { output: 'single' },
   experiments: { reactCompiler: true },
 }

@@ -9,6 +9,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 [role='tablist'][aria-label='Main'] {
   top: auto;
   bottom: 22px;

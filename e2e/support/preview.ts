@@ -8,7 +8,7 @@ export async function openPreview(page: Page, path: string, options: PreviewOpti
   for (const [key, value] of Object.entries({ now: '2027-01-11T20:10:00Z', ...options }))
     url.searchParams.set(key, String(value))
   await page.goto(url.pathname + url.search)
-  await page.getByRole('heading').first().waitFor()
+  await page.getByRole('heading').filter({ visible: true }).first().waitFor()
 }
 
 export function getButton(page: Page, name: string | RegExp) {

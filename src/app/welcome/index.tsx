@@ -4,7 +4,7 @@ import { router } from 'expo-router'
 import Droplet from 'lucide-react-native/icons/droplet'
 import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import Lock from 'lucide-react-native/icons/lock'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { DisclaimerCard } from '@/components/settings/disclaimer-card'
 import { AppIcon } from '@/components/ui/app-icon'
@@ -21,12 +21,13 @@ const FEATURES: Feature[] = [
 
 export default function WelcomeRoute(): ReactElement {
   const insets = useSafeAreaInsets()
+  const isShortScreen = useWindowDimensions().height < 700
 
   // The button scrolls with the disclaimer, so it cannot be pressed while the disclaimer is off screen.
   return (
     <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
-      <View style={styles.introduction}>
-        <AppIcon />
+      <View style={[styles.introduction, isShortScreen && styles.shortIntroduction]}>
+        {!isShortScreen && <AppIcon />}
         <AppText role="heading" variant="title" style={styles.title}>{'Welcome to\nBrimwell'}</AppText>
         {FEATURES.map(feature => <FeatureRow key={feature.title} {...feature} />)}
       </View>
@@ -39,5 +40,6 @@ export default function WelcomeRoute(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, paddingHorizontal: spacing.md, paddingVertical: spacing.xxl },
+  shortIntroduction: { gap: spacing.lg, paddingHorizontal: 0, paddingVertical: spacing.sm },
   title: { marginTop: spacing.sm, fontSize: 36, lineHeight: 42 },
 })

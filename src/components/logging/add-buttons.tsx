@@ -10,7 +10,7 @@ import { spacing } from '@/theme/metrics'
 
 /** With localDate null the sheets follow the clock. A past date has no Measure button, since a pulse is measured now. */
 export function AddButtons({ localDate }: { localDate: LocalDate | null }): ReactElement {
-  const buttonStyle = [styles.button, useIsCompact() && styles.halfRow]
+  const buttonStyle = [styles.button, useIsCompact() && localDate === null && styles.halfRow]
   const openSheet = (pathname: '/drink' | '/food' | '/weight'): void => router.navigate({ pathname, params: { date: localDate ?? undefined } })
 
   return (

@@ -33,10 +33,12 @@ interface DrinkSheetProps {
   storedDrink?: DrinkEntry
   localDate: LocalDate | null
   categoryId?: string
+  /** Replaces the category's default amount. */
+  presetMl?: number
   isAmountFocused: boolean
 }
 
-export function DrinkSheet({ storedDrink, localDate, categoryId, isAmountFocused }: DrinkSheetProps): ReactElement {
+export function DrinkSheet({ storedDrink, localDate, categoryId, presetMl, isAmountFocused }: DrinkSheetProps): ReactElement {
   const stores = useStores()
   const { createId } = useServices()
   const formatter = useFormatter()
@@ -45,9 +47,12 @@ export function DrinkSheet({ storedDrink, localDate, categoryId, isAmountFocused
   const amountInput = useAmountInput(UNITS[volumeUnit], VOLUME_RANGE_ML)
   const categories = useBeverageCategories()
   const options = listDrinkOptions(categories)
-  const [selected, setSelected] = useState(() => storedDrink
-    ? getStoredDrinkOption(storedDrink, categories)
-    : options.find(option => option.categoryId === categoryId) ?? getFirstDrinkOption(categories))
+  const [selected, setSelected] = useState(() => {
+    if (storedDrink)
+      return getStoredDrinkOption(storedDrink, categories)
+    const option = options.find(candidate => candidate.categoryId === categoryId) ?? getFirstDrinkOption(categories)
+    return { ...option, volumeMl: presetMl ?? option.volumeMl }
+  })
 
   const prefilledMl = storedDrink?.volumeMl ?? selected.volumeMl
   const readNow = useClockReader()

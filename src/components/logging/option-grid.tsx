@@ -3,6 +3,7 @@ import type { LogOption } from '@/domain/logging/log-options'
 import Plus from 'lucide-react-native/icons/plus'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { openCategoryEditor } from '@/components/categories/open-category-editor'
+import { OTHER_FOOD } from '@/domain/logging/log-options'
 import { spacing } from '@/theme/metrics'
 import { OptionTile, Tile } from './option-tile'
 
@@ -12,21 +13,31 @@ interface OptionGridProps<Option extends LogOption> {
   onSelect: (option: Option) => void
 }
 
-/** The category choice of a sheet, ending in a tile that creates a category. */
+/** Uses a fourth column where it fits and three columns would need more than two rows. */
+function countColumns(tileCount: number, widthAtDefaultTextSize: number): number {
+  if (widthAtDefaultTextSize < 260)
+    return 2
+  return tileCount > 6 && widthAtDefaultTextSize >= 370 ? 4 : 3
+}
+
+/** The category choice of a sheet, with a tile that creates a category. Other food is the last tile. */
 export function OptionGrid<Option extends LogOption>({ options, selected, onSelect }: OptionGridProps<Option>): ReactElement {
   const { width, fontScale } = useWindowDimensions()
-  const columnCount = width / fontScale < 260 ? 2 : 3
-  const tileStyle = { width: Math.floor((width - 2 * spacing.lg - (columnCount - 1) * spacing.sm) / columnCount) }
   const isSelected = (option: Option): boolean => option.categoryId === selected.categoryId
   // An edited entry can have a category that is no longer offered.
   const shownOptions = options.some(isSelected) ? options : [selected, ...options]
+  const columnCount = countColumns(shownOptions.length + 1, width / fontScale)
+  const tileStyle = { width: Math.floor((width - 2 * spacing.lg - (columnCount - 1) * spacing.sm) / columnCount) }
+
+  function renderOption(option: Option): ReactElement {
+    return <OptionTile key={option.categoryId ?? 'plain'} option={option} verb="Choose" isSelected={isSelected(option)} onPress={() => onSelect(option)} style={tileStyle} />
+  }
 
   return (
     <View style={styles.grid}>
-      {shownOptions.map(option => (
-        <OptionTile key={option.categoryId ?? 'plain'} option={option} verb="Choose" isSelected={isSelected(option)} onPress={() => onSelect(option)} style={tileStyle} />
-      ))}
+      {shownOptions.filter(option => option !== OTHER_FOOD).map(renderOption)}
       <Tile aria-label="Create category" icon={Plus} color="textSecondary" title="Create" caption="category" onPress={() => openCategoryEditor(selected.kind)} style={tileStyle} />
+      {shownOptions.filter(option => option === OTHER_FOOD).map(renderOption)}
     </View>
   )
 }

@@ -18,7 +18,10 @@ const CATEGORY_KINDS = ['drink', 'food'] as const
 function openSheetWithAmountFocused(option: LogOption, localDate: LocalDate | null): void {
   playHaptic('impact')
   const params = { date: localDate ?? undefined, categoryId: option.categoryId ?? undefined, focus: 'amount' }
-  router.navigate({ pathname: option.kind === 'drink' ? '/drink' : '/food', params })
+  if (option.kind === 'drink')
+    router.navigate({ pathname: '/drink', params: { ...params, volumeMl: option.volumeMl } })
+  else
+    router.navigate({ pathname: '/food', params })
 }
 
 /** The one-tap tiles. With localDate null they log to the date of the tap. */

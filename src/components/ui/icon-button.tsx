@@ -25,5 +25,5 @@ export function IconButton({ icon: Icon, label, isPlain, style, ...touchableProp
 
 const useStyles = createThemedStyles(colors => ({
   button: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
-  filled: { backgroundColor: colors.control },
+  filled: { backgroundColor: colors.border },
 }))

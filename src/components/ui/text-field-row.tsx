@@ -37,7 +37,7 @@ export function TextFieldRow<Fields extends FieldValues, Output>(props: TextFiel
         style={[styles.input, !isLabelHidden && styles.trailing]}
         {...inputProps}
       />
-      {unit !== undefined && <AppText variant="secondary" color="textSecondary">{unit}</AppText>}
+      {unit !== undefined && value !== '' && <AppText variant="secondary" color="textSecondary">{unit}</AppText>}
     </FormRow>
   )
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
 import { useLocalSearchParams } from 'expo-router'
 import { DrinkSheet } from '@/components/logging/drink-sheet'
+import { volumeMlSchema } from '@/domain/entries/entry-schemas'
 import { useEditedDay } from '@/hooks/use-edited-day'
 
 export default function DrinkRoute(): ReactElement {
-  const { id, categoryId, focus } = useLocalSearchParams<{ id?: string, categoryId?: string, focus?: string }>()
+  const { id, categoryId, volumeMl, focus } = useLocalSearchParams<{ id?: string, categoryId?: string, volumeMl?: string, focus?: string }>()
   const day = useEditedDay()
 
   return (
@@ -12,6 +13,7 @@ export default function DrinkRoute(): ReactElement {
       storedDrink={day?.drinkEntries.find(drink => drink.id === id)}
       localDate={day?.localDate ?? null}
       categoryId={categoryId}
+      presetMl={volumeMlSchema.safeParse(Number(volumeMl)).data}
       isAmountFocused={focus === 'amount'}
     />
   )
