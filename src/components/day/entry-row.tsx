@@ -32,10 +32,18 @@ export function EntryRow({ entry }: { entry: TimedEntry }): ReactElement {
   const formatter = useFormatter()
   const applyUndoableChange = useUndoableChange()
   const swipeableRef = useRef<SwipeableMethods>(null)
+  const isSwipe = useRef(false)
   const context = { formatter, beverageCategories: useBeverageCategories(), foodCategories: useFoodCategories() }
   const { icon, color, title, details, quantity, editorPath } = describeEntry(entry, context)
   const subtitle = [formatter.formatTime(getTimeOfDay(entry.row.at)), ...details].filter(Boolean).join(' · ')
   const summary = quantity ? `${title}, ${quantity.text}` : title
+
+  // The row moves with the finger, so the end of a swipe can also count as a press.
+  function openEditor(): void {
+    if (!isSwipe.current)
+      router.navigate({ pathname: editorPath, params: { date: entry.row.localDate, id: entry.row.id } })
+    isSwipe.current = false
+  }
 
   function deleteEntry(): void {
     playHaptic('impact')
@@ -50,7 +58,8 @@ export function EntryRow({ entry }: { entry: TimedEntry }): ReactElement {
       rightThreshold={DELETE_SWIPE_DISTANCE}
       overshootRight={false}
       renderRightActions={() => <DeleteBackground />}
-      onSwipeableOpen={deleteEntry}
+      onSwipeableOpenStartDrag={() => isSwipe.current = true}
+      onSwipeableWillOpen={deleteEntry}
       childrenContainerStyle={styles.row}
     >
       <ListRow
@@ -63,7 +72,8 @@ export function EntryRow({ entry }: { entry: TimedEntry }): ReactElement {
         accessibilityHint="Opens the entry for editing"
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={deleteEntry}
-        onPress={() => router.navigate({ pathname: editorPath, params: { date: entry.row.localDate, id: entry.row.id } })}
+        onPressIn={() => isSwipe.current = false}
+        onPress={openEditor}
       />
     </Swipeable>
   )
