@@ -27,12 +27,13 @@ function ToastPill({ content, isVisible }: { content: ToastContent, isVisible: b
   }
 
   // The library keeps a hidden toast mounted, so it is hidden from touches and screen readers here.
+  // Its swipe gesture starts after 2 pt of movement, and would cancel an ordinary tap on a cancelable button.
   return (
     <View aria-hidden={!isVisible} style={[styles.pill, !isVisible && styles.hidden]}>
       <Icon size={18} color={colors.textInverse} strokeWidth={2.5} />
       <AppText variant="label" color="textInverse" style={styles.message}>{message}</AppText>
       {action && (
-        <Touchable onPress={runAction} style={styles.action}>
+        <Touchable cancelable={false} onPress={runAction} style={styles.action}>
           <AppText variant="labelStrong" color="textInverse">{action.label}</AppText>
         </Touchable>
       )}
