@@ -4,8 +4,19 @@ import { planChange } from '@/domain/entries/entry-change'
 import { entryTablesSchema, groupEntriesByTable } from '@/domain/entries/entry-tables'
 import { EXPECTED_ENTRY_COUNT } from './stored-values'
 
-function adjustExpectedEntryCount(database: Database, delta: number): void {
+export function adjustExpectedEntryCount(database: Database, delta: number): void {
   database.device.write(EXPECTED_ENTRY_COUNT, Math.max(0, database.device.read(EXPECTED_ENTRY_COUNT) + delta))
+}
+
+/** Does nothing unless delta is positive. */
+export function tryRaiseExpectedEntryCount(database: Database, delta: number): void {
+  try {
+    if (delta > 0)
+      adjustExpectedEntryCount(database, delta)
+  }
+  catch {
+    // The entries are stored, and a lower expectedEntryCount is still a lower bound.
+  }
 }
 
 /** Validates and stores change atomically. When it throws, the stored entries are unchanged. */
@@ -18,12 +29,7 @@ export function commitChange(database: Database, change: EntryChange): ChangePla
   if (countDelta < 0)
     adjustExpectedEntryCount(database, countDelta)
   database.writeDays(plan.tablesByDate)
-  try {
-    if (countDelta > 0)
-      adjustExpectedEntryCount(database, countDelta)
-  }
-  catch {
-    // The entries are stored, and a lower expectedEntryCount is still a lower bound.
-  }
+  database.changeListeners.forEach(listener => listener({ removed: plan.inverse.added, added: change.added }))
+  tryRaiseExpectedEntryCount(database, countDelta)
   return plan
 }

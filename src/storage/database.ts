@@ -1,9 +1,10 @@
 import type { DayTable } from './day-table'
 import type { ValueDefinition, ValueStore } from './value-store'
+import type { EntryChange } from '@/domain/entries/entry-change'
 import type { KeyValueStore, OpenKeyValueStore } from '@/services/key-value-store/key-value-store'
 import { z } from 'zod'
 import { openDayTable } from './day-table'
-import { createValueStore } from './value-store'
+import { copyDamagedTexts, createValueStore } from './value-store'
 
 const STORAGE_SCHEMA_VERSION = 1
 
@@ -22,10 +23,15 @@ export interface DataInstance extends ValueStore, DayTable {}
 export interface Database extends DataInstance {
   /** Values that belong to this phone and survive replaceData. */
   device: ValueStore
-  /** Lets fillInstance write an empty instance, then activates it with one write. On rejection the previous data stays active. */
-  replaceData: (fillInstance: (instance: DataInstance) => Promise<void>) => Promise<void>
+  /**
+   * Lets fillInstance write an empty instance, then activates it with one write. On rejection the previous data stays active.
+   * finishInstance runs synchronously with the switch, so no write to the previous data can follow it.
+   */
+  replaceData: (fillInstance: (instance: DataInstance) => Promise<void>, finishInstance?: (instance: DataInstance) => void) => Promise<void>
   /** Calls listener after every replaceData. */
   subscribeToReplacement: (listener: () => void) => void
+  /** commitChange calls every member after it has stored a change. */
+  changeListeners: Set<(change: EntryChange) => void>
 }
 
 export class NewerStorageError extends Error {
@@ -59,7 +65,7 @@ export function openDatabase(openKeyValueStore: OpenKeyValueStore): Database {
   if (active.read(SCHEMA_VERSION) === null)
     active.write(SCHEMA_VERSION, STORAGE_SCHEMA_VERSION)
 
-  async function replaceData(fillInstance: (instance: DataInstance) => Promise<void>): Promise<void> {
+  async function replaceData(fillInstance: (instance: DataInstance) => Promise<void>, finishInstance?: (instance: DataInstance) => void): Promise<void> {
     const previousId = activeId
     const nextId = previousId === 'data-a' ? 'data-b' : 'data-a'
     device.write(ACTIVE_INSTANCE_ID, previousId)
@@ -67,6 +73,8 @@ export function openDatabase(openKeyValueStore: OpenKeyValueStore): Database {
 
     const next = openDataInstance(openKeyValueStore(nextId))
     await fillInstance(next)
+    finishInstance?.(next)
+    copyDamagedTexts(openKeyValueStore(previousId), openKeyValueStore(nextId))
     next.write(SCHEMA_VERSION, STORAGE_SCHEMA_VERSION)
     device.write(ACTIVE_INSTANCE_ID, nextId)
 
@@ -88,6 +96,8 @@ export function openDatabase(openKeyValueStore: OpenKeyValueStore): Database {
     readDay: localDate => active.readDay(localDate),
     listDates: () => active.listDates(),
     writeDays: tablesByDate => active.writeDays(tablesByDate),
+    preserveDay: localDate => active.preserveDay(localDate),
+    changeListeners: new Set(),
     replaceData,
     subscribeToReplacement: listener => replacementListeners.push(listener),
   }

@@ -15,6 +15,8 @@ type Writes = z.infer<typeof writesSchema>
 export interface DayTable extends History {
   /** Stores all of tablesByDate, or throws and stores none. The caller validates the rows. */
   writeDays: (tablesByDate: Map<LocalDate, EntryTables>) => void
+  /** Copies the stored text of localDate to a damaged/ key, which outlives a restore. */
+  preserveDay: (localDate: LocalDate) => void
 }
 
 function hasEntryTables(value: unknown): value is EntryTables {
@@ -83,6 +85,13 @@ export function openDayTable(instance: KeyValueStore): DayTable {
     tryReplayPendingWrites()
   }
 
+  function preserveDay(localDate: LocalDate): void {
+    const key = DAY_KEY_PREFIX + localDate
+    const text = readText(key)
+    if (typeof text === 'string')
+      preserveDamagedText(instance, key, text)
+  }
+
   function listDates(): LocalDate[] {
     const keys = new Set([...instance.getAllKeys(), ...Object.keys(pendingWrites ?? {})])
     return [...keys]
@@ -92,5 +101,5 @@ export function openDayTable(instance: KeyValueStore): DayTable {
   }
 
   tryReplayPendingWrites()
-  return { readDay: localDate => parseDay(localDate, readText(DAY_KEY_PREFIX + localDate)), listDates, writeDays }
+  return { readDay: localDate => parseDay(localDate, readText(DAY_KEY_PREFIX + localDate)), listDates, writeDays, preserveDay }
 }

@@ -1,6 +1,8 @@
 import type { z } from 'zod'
 import type { KeyValueStore } from '@/services/key-value-store/key-value-store'
 
+const DAMAGED_KEY_PREFIX = 'damaged/'
+
 /** A small JSON value under one key. */
 export interface ValueDefinition<Value> {
   key: string
@@ -28,9 +30,14 @@ export function parseJson(text: string): unknown {
 /** Copies unreadable text to damaged/<key>/<index> before key is overwritten, so that it can still be recovered. */
 export function preserveDamagedText(instance: KeyValueStore, key: string, text: string): void {
   let index = 0
-  while (![undefined, text].includes(instance.getString(`damaged/${key}/${index}`)))
+  while (![undefined, text].includes(instance.getString(`${DAMAGED_KEY_PREFIX}${key}/${index}`)))
     index += 1
-  instance.set(`damaged/${key}/${index}`, text)
+  instance.set(`${DAMAGED_KEY_PREFIX}${key}/${index}`, text)
+}
+
+export function copyDamagedTexts(source: KeyValueStore, target: KeyValueStore): void {
+  for (const key of source.getAllKeys().filter(key => key.startsWith(DAMAGED_KEY_PREFIX)))
+    target.set(key, source.getString(key) ?? '')
 }
 
 export function createValueStore(instance: KeyValueStore): ValueStore {
