@@ -1,7 +1,7 @@
 const { ANDROID_PERMISSIONS, INFO_PLIST_KEYS, IOS_ENTITLEMENTS } = require('./privacy-allowlist')
 
 function listUnexpected(description, actualValues, allowedValues) {
-  return [...new Set(actualValues)].filter(value => !allowedValues.includes(value)).map(value => `${description} is not allowed: ${value}`)
+  return [...new Set(actualValues)].filter(value => !allowedValues.includes(value)).map(value => `unexpected ${description}: ${value}`)
 }
 
 function listMismatch(description, actualValue, expectedValue) {
@@ -24,7 +24,7 @@ function listAndroidViolations({ manifest, scheme, libraryPermissions }) {
 
   return [
     ...listUnexpected('Android permission', permissions, ANDROID_PERMISSIONS),
-    ...listUnexpected('Required Android feature', requiredFeatures.map(getAndroidName), []),
+    ...listUnexpected('required Android feature', requiredFeatures.map(getAndroidName), []),
     ...listUnexpected('Android URL scheme', intentData.map(element => element.$['android:scheme']), [scheme]),
     ...listMismatch('android:allowBackup', application.$['android:allowBackup'], 'false'),
     ...listMismatch('android.permission.CAMERA is declared', permissions.includes('android.permission.CAMERA'), true),
@@ -38,7 +38,7 @@ function listIosViolations({ infoPlist, entitlements, privacyManifest, scheme, b
   return [
     ...listUnexpected('Info.plist key', Object.keys(infoPlist), INFO_PLIST_KEYS),
     ...listUnexpected('iOS URL scheme', infoPlist.CFBundleURLTypes.flatMap(type => type.CFBundleURLSchemes), [scheme, bundleIdentifier]),
-    ...listUnexpected('Undeclared required-reason API', libraryApiTypes, declaredApiTypes),
+    ...listUnexpected('required-reason API in a library', libraryApiTypes, declaredApiTypes),
     ...listMismatch('iOS entitlements', Object.keys(entitlements).sort(), IOS_ENTITLEMENTS),
     ...listMismatch('NSCameraUsageDescription is set', Boolean(infoPlist.NSCameraUsageDescription), true),
     ...listMismatch('NSAllowsArbitraryLoads', infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false),

@@ -11,7 +11,7 @@ function describeResult(result: MembershipActionResult, storeName: string): { me
     case 'purchased': return { message: 'Thank you for joining.' }
     case 'restored': return { message: 'Your membership is restored.' }
     case 'planChanged': return { message: 'Plan changed. The new price applies from your next renewal.' }
-    case 'pending': return { message: 'Waiting for approval. Your purchase takes effect by itself once the payment goes through.' }
+    case 'pending': return { message: 'Waiting for approval. It starts by itself once the payment goes through.' }
     case 'unconfirmed': return { message: `Your purchase went through, but ${storeName} hasn’t confirmed it yet. Tap Restore purchases in a moment.` }
     case 'notFound': return { message: 'This store account has no active membership.', isError: true }
     case 'cancelled': return { message: 'Cancelled. You weren’t charged.', isError: true }

@@ -21,7 +21,7 @@ export function MembershipHeader({ gate }: { gate: Gate | undefined }): ReactEle
 
   return (
     <View style={styles.header}>
-      {!isCompact && <AppIcon />}
+      {!isCompact && <View style={styles.icon}><AppIcon /></View>}
       <View style={styles.text}>
         <AppText role="heading" variant="figure" isCentered>{isMember ? 'You’re a member' : 'Keep your whole story'}</AppText>
         <AppText variant="secondary" color="textSecondary" isCentered>{statusText}</AppText>
@@ -38,6 +38,7 @@ export function MembershipHeader({ gate }: { gate: Gate | undefined }): ReactEle
 
 const useStyles = createThemedStyles(colors => ({
   header: { alignItems: 'center', gap: spacing.md },
+  icon: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   text: { gap: spacing.xs, maxWidth: 320 },
   gate: {
     flexDirection: 'row',

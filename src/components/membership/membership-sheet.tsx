@@ -11,10 +11,10 @@ import { ActionNotice } from './action-notice'
 import { BenefitList } from './benefit-list'
 import { MembershipHeader } from './membership-header'
 import { MembershipTerms } from './membership-terms'
+import { NewMemberSheet } from './new-member-sheet'
 import { PlanPicker } from './plan-picker'
 import { SubscribeButton } from './subscribe-button'
 import { SubscriptionCard } from './subscription-card'
-import { WelcomeActions } from './welcome-actions'
 
 /** requestedGate is the feature that the user tried to use. */
 export function MembershipSheet({ requestedGate }: { requestedGate: Gate | undefined }): ReactElement {
@@ -36,7 +36,7 @@ export function MembershipSheet({ requestedGate }: { requestedGate: Gate | undef
     </>
   )
   if (actions.hasJoined)
-    return <Sheet footer={<WelcomeActions />}>{overview}</Sheet>
+    return <NewMemberSheet>{overview}</NewMemberSheet>
 
   // With large text, the terms scroll so that the footer leaves room for the content.
   const terms = <MembershipTerms actions={actions} />
@@ -49,7 +49,7 @@ export function MembershipSheet({ requestedGate }: { requestedGate: Gate | undef
   )
 
   return (
-    <Sheet footer={footer}>
+    <Sheet title="Membership" footer={footer}>
       {overview}
       {!isMember && <PlanPicker plans={plans} selectedPlanId={selectedPlan?.id} isDisabled={activeRequest !== null} onSelect={setSelectedPlanId} />}
       {status !== 'free' && <SubscriptionCard actions={actions} />}

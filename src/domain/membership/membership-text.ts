@@ -3,7 +3,6 @@ import type { Gate } from './gates'
 import type { StorefrontDetails } from './storefronts'
 import type { Formatter } from '@/domain/format/formatter'
 import { createTimestamp, getLocalDate } from '@/domain/time/timestamp'
-import { FREE_CATEGORY_LIMIT } from './gates'
 
 export const PLAN_LABELS: Record<PlanPeriod, { name: string, unit: string }> = {
   yearly: { name: 'Yearly', unit: 'year' },
@@ -11,8 +10,8 @@ export const PLAN_LABELS: Record<PlanPeriod, { name: string, unit: string }> = {
 }
 
 export const GATE_REASONS: Record<Gate, string> = {
-  categories: `More than ${FREE_CATEGORY_LIMIT} drink or food categories is for members`,
-  chartRanges: 'The 1-year and custom ranges are for members',
+  categories: 'Extra categories are for members',
+  chartRanges: 'Longer ranges are for members',
   cloudBackup: 'iCloud backup is for members',
 }
 
@@ -25,11 +24,11 @@ interface StatusContext {
 }
 
 function describeActivePlan({ entitlement, storefront, timeZone, formatDate }: StatusContext): string {
-  const planName = entitlement?.plan ? `${PLAN_LABELS[entitlement.plan].name} plan` : 'Your plan'
+  const planName = entitlement?.plan ? PLAN_LABELS[entitlement.plan].name : 'Membership'
   if (!storefront.reportsExpiry || !entitlement?.expiresAt)
     return `${planName} · Active`
   const expiryDate = getLocalDate(createTimestamp(Date.parse(entitlement.expiresAt), timeZone))
-  return `${planName} · Active through ${formatDate(expiryDate, 'monthDayYear')}`
+  return `${planName} · Active until ${formatDate(expiryDate, 'monthDayYear')}`
 }
 
 export function describeMembershipStatus(context: StatusContext): string {
