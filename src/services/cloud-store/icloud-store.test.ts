@@ -8,7 +8,7 @@ const CURRENT: ICloudFileState = { isOnDisk: true, isCurrent: true, isUploaded: 
 
 function createStore({ isOnline = true } = {}) {
   const iCloud = {
-    hasIdentityToken: jest.fn(async () => true),
+    hasIdentityToken: jest.fn(async (): Promise<boolean> => true),
     openContainer: jest.fn(async () => {}),
     listFileNames: jest.fn(async () => [NAME]),
     getFileState: jest.fn(async () => CURRENT),
