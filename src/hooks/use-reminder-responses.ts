@@ -43,6 +43,7 @@ export function useReminderResponses(): void {
       router.push(SHEET_HREFS[kind])
   }
 
+  /** Unlike useQuickLog, it stores the drink now and can show the toast later. */
   function logFirstDrink(): void {
     const option = getFirstDrinkOption(beverageCategories.getState().categories)
     const entryTime = resolveEntryTime({ localDate: null, time: null }, clock.getState().readNow())
@@ -71,8 +72,8 @@ export function useReminderResponses(): void {
   useEffect(() => notifier.subscribeToResponses(response => handleResponse(response)), [notifier])
 }
 
-/** Returns the function that calls showToast as soon as no sheet is open, because a sheet covers the toast on iOS. */
-function useDeferredToast(isSheetOpen: boolean): (showToast: () => void) => void {
+/** Returns the function that runs its callback as soon as no sheet is open, because a sheet covers the toast on iOS. */
+function useDeferredToast(isSheetOpen: boolean): (show: () => void) => void {
   const [pendingToast, setPendingToast] = useState<{ show: () => void } | null>(null)
   const shownToast = useRef(pendingToast)
 

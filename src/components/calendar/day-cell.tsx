@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import type { CalendarDay } from '@/domain/calendar/calendar-month'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { Touchable } from '@/components/ui/touchable'
 import { describeCalendarDay } from '@/domain/calendar/describe-day'
@@ -16,7 +16,9 @@ import { openDay } from './open-day'
 
 /** The largest text scale at which two digits fit inside the ring. */
 const MAX_FONT_SCALE = 1.2
-const RING_SIZE = 36
+const MAX_RING_SIZE = 36
+/** Keeps a gap between the 7 rings of a row on a narrow phone. */
+const RING_TO_WINDOW_RATIO = 0.103
 
 export function DayCell({ day }: { day: CalendarDay }): ReactElement {
   const styles = useStyles()
@@ -26,12 +28,14 @@ export function DayCell({ day }: { day: CalendarDay }): ReactElement {
   const isToday = day.localDate === today
   const hasEntries = countEntries(day) > 0
   const dayOfMonth = Number(day.localDate.slice(-2))
+  const ringSize = Math.min(MAX_RING_SIZE, Math.round(useWindowDimensions().width * RING_TO_WINDOW_RATIO))
+  const ringStyle = [styles.ring, { width: ringSize, height: ringSize }]
 
   // After travel to the west, a date after today can have entries, which stay reachable.
   if (day.localDate > today && !hasEntries) {
     return (
       <View aria-hidden style={styles.cell}>
-        <View style={styles.ring}>
+        <View style={ringStyle}>
           <AppText variant="secondary" color="textDisabled" maxFontSizeMultiplier={MAX_FONT_SCALE}>{dayOfMonth}</AppText>
         </View>
       </View>
@@ -41,7 +45,7 @@ export function DayCell({ day }: { day: CalendarDay }): ReactElement {
   const label = [isToday && 'Today', formatter.formatDate(day.localDate, 'long'), describeCalendarDay(day, formatter)].filter(Boolean).join(', ')
   return (
     <Touchable aria-label={label} onPress={() => openDay(day.localDate)} style={styles.cell}>
-      <View style={styles.ring}>
+      <View style={ringStyle}>
         <DayRing progress={day.waterProgress} />
         {isToday && <View style={styles.todayMarker} />}
         <AppText variant="labelStrong" color={isToday ? 'textInverse' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>{dayOfMonth}</AppText>
@@ -54,6 +58,6 @@ export function DayCell({ day }: { day: CalendarDay }): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   cell: { height: 54, alignItems: 'center', gap: 3, paddingTop: 3 },
-  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   todayMarker: { position: 'absolute', inset: 5, borderRadius: radius.pill, backgroundColor: colors.text },
 }))

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import type { LocalDate } from '@/domain/time/local-date'
+import type { Day } from '@/domain/entries/entry-tables'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useController, useForm } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
@@ -13,18 +13,16 @@ import { createMessageChange, messageFormSchema } from '@/domain/messages/messag
 import { countCodePoints } from '@/domain/text/text-schema'
 import { useFormatter, useStores } from '@/hooks/use-app-context'
 import { useToday } from '@/hooks/use-clock'
-import { useHistory } from '@/hooks/use-history'
 import { useSheet } from '@/hooks/use-sheet'
 import { useUndoableChange } from '@/hooks/use-undoable-change'
 import { spacing } from '@/theme/metrics'
 import { getMessagePrompt } from './message-prompt'
 
-export function MessageEditor({ localDate }: { localDate: LocalDate }): ReactElement {
+export function MessageEditor({ day }: { day: Day }): ReactElement {
   const { clock } = useStores()
   const formatter = useFormatter()
   const today = useToday()
   const applyUndoableChange = useUndoableChange()
-  const day = useHistory().readDay(localDate)
   const storedText = day.dailyMessages[0]?.text
 
   const { control, handleSubmit } = useForm({ resolver: zodResolver(messageFormSchema), defaultValues: { text: storedText ?? '' }, mode: 'onChange' })
@@ -49,7 +47,7 @@ export function MessageEditor({ localDate }: { localDate: LocalDate }): ReactEle
     >
       <Card style={styles.card}>
         <View style={styles.header}>
-          <AppText variant="labelStrong" color="success">{formatter.formatDate(localDate, 'longWithYear')}</AppText>
+          <AppText variant="labelStrong" color="success">{formatter.formatDate(day.localDate, 'longWithYear')}</AppText>
           <AppText
             aria-label={`${characterCount} of ${MAX_MESSAGE_LENGTH} characters`}
             variant="caption"
@@ -66,7 +64,7 @@ export function MessageEditor({ localDate }: { localDate: LocalDate }): ReactEle
           value={value}
           onChangeText={onChange}
           onBlur={onBlur}
-          placeholder={getMessagePrompt(localDate, today)}
+          placeholder={getMessagePrompt(day.localDate, today)}
           multiline
           autoFocus
           style={styles.input}

@@ -29,5 +29,5 @@ export function WaterTimesPreview({ times }: { times: TimeOfDay[] }): ReactEleme
 const useStyles = createThemedStyles(colors => ({
   preview: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.lg },
   times: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  time: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: spacing.sm, backgroundColor: applyOpacity(colors.water, TINT_OPACITY) },
+  time: { minWidth: '23.5%', alignItems: 'center', paddingHorizontal: 2, paddingVertical: spacing.xs, borderRadius: spacing.sm, backgroundColor: applyOpacity(colors.water, TINT_OPACITY) },
 }))

@@ -1,6 +1,6 @@
 import type { ReminderConfig } from './reminder-config'
 import type { TimeOfDay } from '@/domain/time/timestamp'
-import { minutesInHour } from 'date-fns/constants'
+import { fromMinuteOfDay, toMinuteOfDay } from '@/domain/time/minute-of-day'
 
 /** The reminders that fire once a day. Each has the fields `<kind>Enabled` and `<kind>Time` in ReminderConfig. */
 export const DAILY_REMINDER_KINDS = ['weight', 'heartRate', 'breakfast', 'lunch', 'dinner'] as const
@@ -14,14 +14,6 @@ export interface Reminder {
   id: string
   kind: ReminderKind
   time: TimeOfDay
-}
-
-function toMinuteOfDay(time: TimeOfDay): number {
-  return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3))
-}
-
-function fromMinuteOfDay(minuteOfDay: number): TimeOfDay {
-  return [Math.floor(minuteOfDay / minutesInHour), minuteOfDay % minutesInHour].map(part => String(part).padStart(2, '0')).join(':')
 }
 
 /** Returns the times in [startTime, endTime] at steps of intervalMin. The minimum intervalMin of 30 limits them to 48. */

@@ -1,6 +1,7 @@
 import type { NotificationPermission, NotificationResponse, Notifier } from './notifier'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
+import { parseTimeOfDay } from '@/domain/time/minute-of-day'
 
 // Importing expo-notifications only reads a local flag. It registers for push and contacts a server
 // once getExpoPushTokenAsync or setAutoServerRegistrationEnabledAsync has set that flag, so never call either.
@@ -51,7 +52,7 @@ export function createDeviceNotifier(): Notifier {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true, ...(hasLogButton ? { categoryIdentifier: LOG_CATEGORY_ID } : {}) },
-        trigger: { type: Notifications.SchedulableTriggerInputTypes.DAILY, hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)), channelId: CHANNEL_ID },
+        trigger: { type: Notifications.SchedulableTriggerInputTypes.DAILY, ...parseTimeOfDay(time), channelId: CHANNEL_ID },
       })
     },
 

@@ -6,6 +6,7 @@ import { useStore } from 'zustand'
 import { DailyReminderRows } from '@/components/reminders/daily-reminder-rows'
 import { PermissionBanner } from '@/components/reminders/permission-banner'
 import { WaterReminderCard } from '@/components/reminders/water-reminder-card'
+import { AppText } from '@/components/ui/app-text'
 import { RowCard } from '@/components/ui/card'
 import { SectionTitle } from '@/components/ui/section-title'
 import { FormSheet } from '@/components/ui/sheet'
@@ -43,6 +44,7 @@ export default function RemindersRoute(): ReactElement {
       <RowCard>
         {DAILY_REMINDER_KINDS.map(kind => <DailyReminderRows key={kind} control={control} onEnable={requestPermission} kind={kind} />)}
       </RowCard>
+      <AppText variant="caption" color="textSecondary" isCentered>Reminders stay on this phone and never show your history.</AppText>
     </FormSheet>
   )
 }
