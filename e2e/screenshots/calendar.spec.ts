@@ -23,3 +23,14 @@ captureScreenState('message-too-long', {
   options,
   prepare: page => getField(page, 'Message').fill('A long walk by the river. '.repeat(40)),
 })
+captureScreenState('message-future', { path: '/message?date=2027-01-12', options })
+captureScreenState('message-card', {
+  path: '/',
+  options: { historyDayCount: 0 },
+  async prepare(page) {
+    await getButton(page, 'How did today go?').click()
+    await getField(page, 'Message').fill('Long run by the river. Legs are tired, but I drank enough.')
+    await getButton(page, 'Save').click()
+    await getButton(page, /^Message, /).evaluate(card => card.scrollIntoView({ block: 'center' }))
+  },
+})

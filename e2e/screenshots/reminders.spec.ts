@@ -34,3 +34,4 @@ captureScreenState('reminders-scheduling-error', {
     await getButton(page, 'Save').click()
   },
 })
+captureScreenState('reminder-offer', { path: '/', options, prepare: page => getButton(page, /Water, 250 ml/).click() })
