@@ -4,6 +4,13 @@ import type { Entry } from '@/domain/entries/entry-tables'
 
 const MAX_QUOTED_VALUE_LENGTH = 40
 
+/** By the name of the zod string format. */
+const DATE_FORMS: Record<string, string> = {
+  date: 'date, or one not written like 2027-01-31',
+  time: 'time, or one not written like 08:30',
+  datetime: 'date or time, or one not written like 2027-01-31T08:30:00+01:00',
+}
+
 /** The name of a table, and of one of its rows where it has several. */
 const TABLE_LABELS: Record<keyof BackupTables, { table: string, row: string }> = {
   settings: { table: 'settings', row: 'The settings section' },
@@ -24,16 +31,30 @@ function quoteValue(value: unknown): string {
 }
 
 function describeProblem(issue: z.core.$ZodIssue): string {
-  if (issue.code === 'invalid_format' && issue.format !== 'guid')
-    return 'an impossible date or time'
+  const expectedForm = issue.code === 'invalid_format' ? DATE_FORMS[issue.format] : undefined
+  if (expectedForm !== undefined)
+    return `an impossible ${expectedForm}`
+  if (issue.code === 'invalid_value')
+    return `a value other than ${issue.values.join(', ')}`
   if (issue.code === 'too_big' || issue.code === 'too_small')
-    return 'a value out of range'
-  return issue.code === 'custom' ? `a value that isn’t allowed (${issue.message.toLowerCase()})` : 'a value of the wrong kind'
+    return issue.origin === 'string' ? 'an empty text' : 'a value out of range'
+  return 'a value of the wrong kind'
 }
 
-/** issue must come from a parse with reportInput. path starts with the table's name, then the row index in a list. */
+function describeField(subject: string, field: string, issue: z.core.$ZodIssue): string {
+  if (issue.input === undefined)
+    return `${subject} has no ${field}.`
+  if (issue.code === 'custom')
+    return `${subject} has an invalid ${field}: ${issue.message.toLowerCase()}.`
+  return `${subject} has ${describeProblem(issue)}: ${field} is ${quoteValue(issue.input)}.`
+}
+
+/** issue must come from a parse with reportInput. path starts with a top-level key or a table's name. */
 export function describeIssue(issue: z.core.$ZodIssue, path: PropertyKey[]): string {
   const [table, ...rowPath] = path
+  if (table === 'schemaVersion' || table === 'createdAt')
+    return describeField('The file', table, issue)
+
   const labels = TABLE_LABELS[table as keyof BackupTables]
   if (rowPath.length === 0)
     return `The file’s ${labels.table} section is ${issue.input === undefined ? 'missing' : 'damaged'}.`
@@ -41,11 +62,7 @@ export function describeIssue(issue: z.core.$ZodIssue, path: PropertyKey[]): str
   const rowIndex = typeof rowPath[0] === 'number' ? rowPath[0] : null
   const subject = rowIndex === null ? labels.row : `${labels.row} ${rowIndex + 1}`
   const field = rowPath.slice(rowIndex === null ? 0 : 1).join('.')
-  if (field === '')
-    return `${subject} is damaged.`
-  if (issue.input === undefined)
-    return `${subject} has no ${field}.`
-  return `${subject} has ${describeProblem(issue)}: ${field} is ${quoteValue(issue.input)}.`
+  return field === '' ? `${subject} is damaged.` : describeField(subject, field, issue)
 }
 
 export function describeDuplicateId(table: keyof BackupTables, id: string): string {

@@ -16,7 +16,7 @@ export type ParsedBackupFile
 const NOT_A_BACKUP_REASON = 'This isn’t a Brimwell backup file.'
 
 /** The keys that every schemaVersion has. They distinguish a newer backup from another app's JSON. */
-const envelopeSchema = z.looseObject({ schemaVersion: z.int().min(1), tables: z.record(z.string(), z.unknown()) })
+const envelopeSchema = z.looseObject({ schemaVersion: z.unknown().nonoptional(), tables: z.record(z.string(), z.unknown()) })
 const rowListSchema = z.custom<unknown[]>(Array.isArray)
 
 class InvalidFileError extends Error {}
@@ -30,7 +30,7 @@ function parseDocument(text: string): unknown {
     return JSON.parse(json)
   }
   catch {
-    throw new InvalidFileError(json.startsWith('{') ? 'The file is incomplete or damaged. It may not have been copied in full.' : NOT_A_BACKUP_REASON)
+    throw new InvalidFileError(json.startsWith('{') ? 'The file is incomplete or damaged: it isn’t valid JSON.' : NOT_A_BACKUP_REASON)
   }
 }
 
@@ -77,15 +77,13 @@ export async function parseBackupFile(text: string): Promise<ParsedBackupFile> {
     const envelope = envelopeSchema.safeParse(parseDocument(text)).data
     if (!envelope)
       return { status: 'invalid', reason: NOT_A_BACKUP_REASON }
-    if (envelope.schemaVersion > BACKUP_SCHEMA_VERSION)
+    const schemaVersion = parseValue(z.int().min(1), envelope.schemaVersion, ['schemaVersion'])
+    if (schemaVersion > BACKUP_SCHEMA_VERSION)
       return { status: 'newerSchema' }
 
-    const createdAt = timestampSchema.safeParse(envelope.createdAt).data
-    if (createdAt === undefined)
-      return { status: 'invalid', reason: 'The file’s own date, createdAt, is missing or impossible.' }
-
+    const createdAt = parseValue(timestampSchema, envelope.createdAt, ['createdAt'])
     const tables = { ...parseValueTables(envelope.tables), ...await parseEntryTables(envelope.tables) }
-    return { status: 'valid', file: { schemaVersion: envelope.schemaVersion, createdAt, tables } }
+    return { status: 'valid', file: { schemaVersion, createdAt, tables } }
   }
   catch (error) {
     if (error instanceof InvalidFileError)
