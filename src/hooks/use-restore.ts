@@ -3,7 +3,7 @@ import type { RestorePreview } from '@/backup/restore'
 import type { Formatter } from '@/domain/format/formatter'
 import type { ConfirmRestore } from '@/stores/restore-actions'
 import { getFailureCode, InvalidBackupError } from '@/backup/backup-errors'
-import { FAILURE_TEXTS, formatBackupTime, formatEntryCount } from '@/domain/backup/backup-text'
+import { describeBackup, FAILURE_TEXTS, formatEntryCount } from '@/domain/backup/backup-text'
 import { playHaptic } from './haptics'
 import { runWithErrorToast, showErrorToast, showToast } from './toast'
 import { useFormatter, useServices, useStores } from './use-app-context'
@@ -16,13 +16,14 @@ interface Restore {
   importFile: () => Promise<string | null>
 }
 
-function describeRestore({ createdAt, entryCount, droppedEntryCount, localOnlyEntryCount, isUndoable }: RestorePreview, formatter: Formatter): string {
+function describeRestore(preview: RestorePreview, formatter: Formatter): string {
+  const { droppedEntryCount, localOnlyEntryCount, isUndoable } = preview
+  const droppedEntries = droppedEntryCount > 0 ? `, including ${formatEntryCount(droppedEntryCount, formatter)} that the backup lacks` : ''
   return [
-    `This backup (${formatBackupTime(createdAt, formatter)}) has ${formatEntryCount(entryCount, formatter)}.`,
-    isUndoable && 'It replaces everything on this phone, and you can undo that.',
-    droppedEntryCount > 0 && `${formatEntryCount(droppedEntryCount, formatter)} on this phone will be removed.`,
+    describeBackup(preview, formatter),
+    isUndoable && `This replaces everything on this phone${droppedEntries}. You can undo it.`,
     localOnlyEntryCount > 0 && `${formatEntryCount(localOnlyEntryCount, formatter)} kept only in this phone’s daily copy will be lost for good.`,
-  ].filter(Boolean).join(' ')
+  ].filter(Boolean).join('\n\n')
 }
 
 function describeRestoreError(error: unknown): string {

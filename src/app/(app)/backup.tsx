@@ -25,7 +25,7 @@ export default function BackupRoute(): ReactElement {
       <FilesCard />
       <Footnote>
         {hasCloud
-          ? 'Backups go to your own iCloud. We never see them. A daily copy also stays on this phone.'
+          ? 'Backups go to your own iCloud. We never see them.\nA daily copy also stays on this phone.'
           : 'The daily copy is lost with this phone or the app. Export a backup file now and then, and keep it somewhere else.'}
       </Footnote>
     </StackScreen>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import type { ListedBackup } from '@/backup/list-backups'
 import type { DestinationId } from '@/domain/backup/backup-status'
 import Cloud from 'lucide-react-native/icons/cloud'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Undo2 from 'lucide-react-native/icons/undo-2'
@@ -9,6 +10,7 @@ import { useState } from 'react'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { RowCard } from '@/components/ui/card'
+import { IconButton } from '@/components/ui/icon-button'
 import { ListRow } from '@/components/ui/list-row'
 import { FAILURE_TEXTS, formatBackupTime, formatEntryCount } from '@/domain/backup/backup-text'
 import { useFormatter, useServices } from '@/hooks/use-app-context'
@@ -71,7 +73,10 @@ export function BackupList({ destinationId, onRestored }: BackupListProps): Reac
   }
   if (list.status === 'loading')
     return <RowCard><BusyRow icon={icon} color={color} title="Looking for backups…" isBusy /></RowCard>
-  if (list.backups.length === 0)
-    return <RowCard><ListRow icon={icon} color="textSecondary" title={emptyTitle} subtitle={emptySubtitle} /></RowCard>
+  if (list.backups.length === 0) {
+    // On a new phone, iCloud's listing can arrive late.
+    const reloadButton = destinationId === 'cloud' && <IconButton icon={RefreshCw} label="Check again" onPress={reloadList} />
+    return <RowCard><ListRow icon={icon} color="textSecondary" title={emptyTitle} subtitle={emptySubtitle} trailing={reloadButton} /></RowCard>
+  }
   return <RowCard>{list.backups.map(backup => <BackupListRow key={backup.location.fileName} backup={backup} onRestored={onRestored} />)}</RowCard>
 }

@@ -25,7 +25,7 @@ export function UndoRestoreCard(): ReactElement | null {
 
   return (
     <RowCard>
-      <BusyRow icon={Undo2} color="weight" title="Undo restore" subtitle={`Restored ${formatBackupTime(restoredAt, formatter)}`} isBusy={isRestoring} onPress={undoRestore} />
+      <BusyRow icon={Undo2} color="weight" title="Undo restore" subtitle={`Last restore: ${formatBackupTime(restoredAt, formatter)}`} isBusy={isRestoring} onPress={undoRestore} />
     </RowCard>
   )
 }

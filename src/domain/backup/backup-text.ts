@@ -8,7 +8,7 @@ export const FAILURE_TEXTS: Record<FailureCode, { title: string, message: string
   signedOut: { title: 'Sign in to iCloud in Settings', message: 'iCloud Drive must be on for Brimwell, too.' },
   offline: { title: 'You’re offline', message: 'Connect to the internet to reach iCloud.' },
   notDownloaded: { title: 'Still downloading from iCloud', message: 'Your backup hasn’t reached this phone yet. Try again in a minute.' },
-  full: { title: 'iCloud storage is full', message: 'Free up space in Settings, and the backup will upload.' },
+  full: { title: 'iCloud storage is full', message: 'Free up iCloud space in Settings. The backup then uploads by itself.' },
   newerSchema: { title: 'Update the app to restore this backup', message: 'It was made by a newer version of Brimwell, so it stays untouched.' },
   failed: { title: 'Backup didn’t finish', message: 'Everything is still on this phone. Check its free storage, then try again.' },
 }
