@@ -20,7 +20,7 @@ const optionsSchema = z.object({
   cloudBackupFault: z.enum(['none', 'truncated', 'newerSchema']).default('none'),
 })
 
-export type CloudState = z.infer<typeof cloudStateSchema>
+type CloudState = z.infer<typeof cloudStateSchema>
 export type FakeCloudStoreOptions = z.input<typeof optionsSchema>
 
 export interface FakeCloudStore extends CloudStore {

@@ -9,7 +9,7 @@ import { PRE_RESTORE_FILE_NAMES } from '@/storage/backup-values'
 import { openDestination } from './backup-context'
 import { LATEST_FILE_NAME, PREVIOUS_FILE_NAME, readStoredFile } from './backup-files'
 
-export interface BackupSummary {
+interface BackupSummary {
   createdAt: Timestamp
   entryCount: number
   /** Entries that are on the phone and not in the file. */

@@ -9,7 +9,7 @@ import { createBackupActions } from './backup-actions'
 import { createBackupRuntime, readBackupData } from './backup-runtime'
 import { createRestoreActions } from './restore-actions'
 
-export interface BackupState extends BackupData, BackupActions, RestoreActions {}
+interface BackupState extends BackupData, BackupActions, RestoreActions {}
 
 export type BackupStore = StoreApi<BackupState>
 
