@@ -2,7 +2,7 @@ import type { ColorSample, MeanColor } from '@/domain/heart-rate/color-sample'
 import { createSeededRandom } from './seeded-random'
 
 /** Returns the blood volume in the fingertip at timeS, in about [0, 1]. */
-export type BloodVolumeSource = (timeS: number) => number
+type BloodVolumeSource = (timeS: number) => number
 
 function calculateBell(phase: number, center: number, width: number): number {
   const distance = Math.abs(phase - center)

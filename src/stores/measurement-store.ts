@@ -30,7 +30,7 @@ interface Progress {
   waveform: Signal
 }
 
-export interface MeasurementState extends Progress {
+interface MeasurementState extends Progress {
   status: MeasurementStatus
   /** Non-null exactly while status is 'result'. */
   result: MeasurementResult | null

@@ -27,14 +27,14 @@ const HINTS = {
 /** Below this window height the ring shrinks, so that the hint and the waveform stay on screen. */
 const MIN_TALL_HEIGHT = 720
 const RING_LAYOUTS = {
-  tall: { size: 240, strokeWidth: 14, heartSize: 40, variant: 'hero' },
-  short: { size: 148, strokeWidth: 10, heartSize: 22, variant: 'amount' },
+  tall: { size: 240, strokeWidth: 14, heartSize: 40, variant: 'hero', unitVariant: 'secondary' },
+  short: { size: 148, strokeWidth: 10, heartSize: 22, variant: 'amount', unitVariant: 'caption' },
 } as const
 
 function CountdownRing({ store, isRunning }: { store: MeasurementStore, isRunning: boolean }): ReactElement {
   const colors = useColors()
   const remainingSeconds = useStore(store, state => state.remainingSeconds)
-  const { size, strokeWidth, heartSize, variant } = RING_LAYOUTS[useWindowDimensions().height >= MIN_TALL_HEIGHT ? 'tall' : 'short']
+  const { size, strokeWidth, heartSize, variant, unitVariant } = RING_LAYOUTS[useWindowDimensions().height >= MIN_TALL_HEIGHT ? 'tall' : 'short']
   const color = isRunning ? colors.heartRate : colors.textDisabled
   const unit = remainingSeconds === 1 ? 'second left' : 'seconds left'
 
@@ -43,7 +43,7 @@ function CountdownRing({ store, isRunning }: { store: MeasurementStore, isRunnin
       <ProgressRing progress={1 - remainingSeconds / MEASUREMENT_DURATION_S} size={size} strokeWidth={strokeWidth} gradient={[color, color]}>
         <BeatingHeart store={store} color={color} size={heartSize} />
         <AppText variant={variant} isTabular maxFontSizeMultiplier={1}>{remainingSeconds}</AppText>
-        <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.unit}>{unit}</AppText>
+        <AppText variant={unitVariant} color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.unit}>{unit}</AppText>
       </ProgressRing>
     </View>
   )

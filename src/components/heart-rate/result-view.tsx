@@ -19,13 +19,14 @@ export function ResultView({ store, result }: { store: MeasurementStore, result:
   const { createId } = useServices()
   const applyUndoableChange = useUndoableChange()
   const [context, setContext] = useState<ReadingContext>('resting')
-  // One id for the result, so that a double tap on Save stores one reading.
-  const [id] = useState(createId)
   const bpmText = formatBpm(result.bpm).text
   useAnnouncement(`${bpmText}, ${QUALITY_LABELS[result.quality]}`)
 
   function saveReading(): void {
-    applyUndoableChange({ added: [{ table: 'heartRateReadings', row: createReading(result, context, id) }] }, `${bpmText} saved`)
+    // The second tap of a double tap can arrive before this view unmounts.
+    if (store.getState().result !== result)
+      return
+    applyUndoableChange({ added: [{ table: 'heartRateReadings', row: createReading(result, context, createId()) }] }, `${bpmText} saved`)
     store.getState().reset()
   }
 
@@ -33,7 +34,7 @@ export function ResultView({ store, result }: { store: MeasurementStore, result:
     <>
       <ReadingSummary heartRate={result}>
         {result.quality === 'fair' && <AppText variant="caption" color="textSecondary" isCentered>The signal was uneven. Retry for a steadier reading.</AppText>}
-        <WaveformChart store={store} />
+        <View style={styles.waveform}><WaveformChart store={store} /></View>
       </ReadingSummary>
       <ContextPicker value={context} onChange={setContext} />
       <View style={styles.actions}>
@@ -45,5 +46,6 @@ export function ResultView({ store, result }: { store: MeasurementStore, result:
 }
 
 const styles = StyleSheet.create({
+  waveform: { alignSelf: 'stretch', marginTop: spacing.sm, marginBottom: -spacing.sm },
   actions: { gap: spacing.sm, marginTop: spacing.xs },
 })

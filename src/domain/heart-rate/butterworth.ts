@@ -2,7 +2,7 @@ import type { Signal } from './signal'
 import { SAMPLE_RATE_HZ } from './signal'
 
 /** A second-order filter: each output is a weighted sum of the last three inputs and the last two outputs. */
-export interface Biquad {
+interface Biquad {
   inputWeights: [number, number, number]
   outputWeights: [number, number]
 }

@@ -15,7 +15,7 @@ const LAG_TOLERANCE = 0.1
 export const MAX_PERIOD_S = 60 / BPM_RANGE.min * (1 + LAG_TOLERANCE)
 
 /** A local maximum of the autocorrelation: shifted by lagS, the signal resembles itself by correlation, which is 1 for an exact repeat. */
-export interface Repetition {
+interface Repetition {
   lagS: number
   correlation: number
 }
