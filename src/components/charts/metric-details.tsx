@@ -11,6 +11,7 @@ import Heart from 'lucide-react-native/icons/heart'
 import Moon from 'lucide-react-native/icons/moon'
 import Sun from 'lucide-react-native/icons/sun'
 import Sunrise from 'lucide-react-native/icons/sunrise'
+import { memo } from 'react'
 import { getCategoryIcon } from '@/components/categories/category-icons'
 import { RowCard } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
@@ -42,8 +43,8 @@ function BreakdownCard<Key extends string>({ rows, color, getIcon }: BreakdownCa
   )
 }
 
-/** The card below the summary figures. */
-export function MetricDetails({ metric, input }: { metric: Metric, input: PeriodChartInput }): ReactElement {
+/** The card below the summary figures. Memoized, because it aggregates the whole period. */
+export const MetricDetails = memo(({ metric, input }: { metric: Metric, input: PeriodChartInput }): ReactElement => {
   const categories = useBeverageCategories()
 
   switch (metric) {
@@ -56,4 +57,4 @@ export function MetricDetails({ metric, input }: { metric: Metric, input: Period
     case 'food':
       return <BreakdownCard rows={listMealBreakdown(input)} color="food" getIcon={meal => MEAL_ICONS[meal]} />
   }
-}
+})
