@@ -43,7 +43,7 @@ export const ChartCanvas = memo(({ chart, scales, metric }: ChartCanvasProps): R
         <Line key={value} p1={vec(frame.left, toY(value))} p2={vec(frame.right, toY(value))} color={applyOpacity(colors.textSecondary, 0.18)} strokeWidth={1} />
       ))}
       <Entrance key={`${metric}/${chart.timeAxis.domain.join()}`} baselineY={chart.kind === 'bars' ? frame.bottom : undefined}>
-        <ChartMarks chart={chart} scales={scales} color={colors[color]} barTopColor={colors[barTopColor]} />
+        <ChartMarks chart={chart} scales={scales} color={colors[color]} barTopColor={barTopColor && colors[barTopColor]} />
       </Entrance>
       {chart.referenceLine?.segments.map(({ startTime, endTime, value }) => (
         <Line key={startTime} p1={vec(toX(startTime), toY(value))} p2={vec(toX(endTime), toY(value))} color={applyOpacity(colors.text, 0.65)} strokeWidth={1.25}>

@@ -25,7 +25,7 @@ export function ChartPlaceholder({ reason, metric }: { reason: PlaceholderReason
         </StatusMessage>
       )
     case 'invalidRange':
-      return <StatusMessage icon={CalendarRange} color={color} title="Check the dates" message="Change the start or the end below to see your chart." />
+      return <StatusMessage icon={CalendarRange} color={color} title="Check the dates" message="Change the start or the end below." />
     case 'loading':
       return <ActivityIndicator aria-label="Loading chart" color={colors.textSecondary} />
     case 'empty':

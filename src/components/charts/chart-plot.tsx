@@ -23,7 +23,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 interface ChartPlotProps {
   chart: Chart
   metric: Metric
-  /** The spoken name, which the headline follows. */
+  /** The spoken name and summary. */
   label: string
   height: number
   selection: PointSelection
@@ -68,8 +68,9 @@ export function ChartPlot({ chart, metric, label, height, selection }: ChartPlot
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
-        aria-label={`${label}. ${describeReadout(chart.headline)}`}
+        // On iOS, role="slider" does not set the adjustable trait.
+        accessibilityRole="adjustable"
+        aria-label={label}
         aria-valuetext={point ? describeReadout(point.getReadout()) : 'No point selected'}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={stepSelection}

@@ -15,7 +15,7 @@ export function ChartReadout({ readout, children }: { readout: Readout, children
         </View>
         {children}
       </View>
-      <AppText variant="caption" color="textSecondary" isTabular>{readout.detail}</AppText>
+      <AppText variant="caption" color="textSecondary">{readout.detail}</AppText>
     </View>
   )
 }

@@ -3,11 +3,12 @@ import type { LocalDate } from '@/domain/time/local-date'
 import { useMemo } from 'react'
 import { AppText } from '@/components/ui/app-text'
 import { Card } from '@/components/ui/card'
+import { describeReadout } from '@/domain/charts/chart-text'
 import { createDayWaterChart } from '@/domain/charts/day-water-chart'
 import { useFormatter } from '@/hooks/use-app-context'
-import { useHistory } from '@/hooks/use-history'
 import { usePointSelection } from '@/hooks/use-point-selection'
 import { useSettings } from '@/hooks/use-settings'
+import { useShownHistory } from '@/hooks/use-shown-history'
 import { ChartPlot } from './chart-plot'
 import { ChartReadout } from './chart-readout'
 
@@ -15,7 +16,7 @@ const PLOT_HEIGHT = 164
 
 /** Renders nothing for a day without drinks. */
 export function DayWaterChart({ localDate }: { localDate: LocalDate }): ReactElement | null {
-  const history = useHistory()
+  const history = useShownHistory()
   const settings = useSettings()
   const formatter = useFormatter()
   const chart = useMemo(() => createDayWaterChart(history.readDay(localDate), settings, formatter), [history, localDate, settings, formatter])
@@ -28,7 +29,7 @@ export function DayWaterChart({ localDate }: { localDate: LocalDate }): ReactEle
     <Card>
       <AppText variant="secondary" color="textSecondary">{readout.caption}</AppText>
       <ChartReadout readout={readout} />
-      <ChartPlot chart={chart} metric="water" label="Chart by hour" height={PLOT_HEIGHT} selection={selection} />
+      <ChartPlot chart={chart} metric="water" label={`Chart by hour. ${describeReadout(chart.headline)}`} height={PLOT_HEIGHT} selection={selection} />
     </Card>
   )
 }

@@ -11,7 +11,7 @@ interface MetricStyle {
   icon: LucideIcon
   color: ColorName
   /** The color at the top of a bar. */
-  barTopColor: ColorName
+  barTopColor?: ColorName
   emptyMessage: string
   /** The next step of an empty period. */
   addAction: { label: string, href: Href }
@@ -22,28 +22,25 @@ export const METRIC_STYLES: Record<Metric, MetricStyle> = {
     icon: Droplet,
     color: 'water',
     barTopColor: 'waterGradientStart',
-    emptyMessage: 'Each day you log a drink gets a bar here.',
+    emptyMessage: 'Log a drink and your day shows up here as a bar.',
     addAction: { label: 'Add a drink', href: '/drink' },
   },
   weight: {
     icon: Weight,
     color: 'weight',
-    barTopColor: 'weight',
     emptyMessage: 'Your weigh-ins and their trend show up here.',
     addAction: { label: 'Add a weight', href: '/weight' },
   },
   heartRate: {
     icon: Heart,
     color: 'heartRate',
-    barTopColor: 'heartRate',
     emptyMessage: 'Each day’s lowest, average and highest reading show up here.',
     addAction: { label: 'Measure now', href: '/measure' },
   },
   food: {
     icon: Utensils,
     color: 'food',
-    barTopColor: 'food',
-    emptyMessage: 'Each day you log food with calories gets a bar here.',
+    emptyMessage: 'Log food with its calories and your day shows up here as a bar.',
     addAction: { label: 'Add food', href: '/food' },
   },
 }

@@ -11,7 +11,7 @@ import { openDay } from '@/components/calendar/open-day'
 import { AppText } from '@/components/ui/app-text'
 import { Card } from '@/components/ui/card'
 import { Chip } from '@/components/ui/chip'
-import { describeAggregation, formatPeriod, joinDetails } from '@/domain/charts/chart-text'
+import { describeAggregation, describeReadout, formatPeriod, joinDetails } from '@/domain/charts/chart-text'
 import { METRIC_LABELS } from '@/domain/charts/metric'
 import { resolveRange } from '@/domain/charts/range-selection'
 import { useFormatter } from '@/hooks/use-app-context'
@@ -19,9 +19,11 @@ import { useToday } from '@/hooks/use-clock'
 import { useIsCompact } from '@/hooks/use-is-compact'
 import { usePointSelection } from '@/hooks/use-point-selection'
 import { sizes, spacing } from '@/theme/metrics'
+import { ChartLegend } from './chart-legend'
 import { ChartPlaceholder } from './chart-placeholder'
 import { ChartPlot } from './chart-plot'
 import { ChartReadout } from './chart-readout'
+import { METRIC_STYLES } from './metric-styles'
 import { PeriodStepper } from './period-stepper'
 import { RangePicker } from './range-picker'
 
@@ -49,11 +51,12 @@ function PeriodChartBody({ chart, pointSelection, metric, rangeSelection, onRang
         {pointRange && (pointRange.startDate === pointRange.endDate
           ? <Chip label="Open day" icon={CalendarDays} onPress={() => openDay(pointRange.startDate)} />
           : <Chip label="Zoom in" icon={ZoomIn} onPress={() => onRangeChange({ kind: 'custom', range: pointRange })} />)}
+        {!pointRange && <ChartLegend kind={chart.kind} color={METRIC_STYLES[metric].color} />}
       </ChartReadout>
       <ChartPlot
         chart={chart}
         metric={metric}
-        label={`${METRIC_LABELS[metric]} chart, ${formatPeriod(range, today, formatter)}`}
+        label={`${METRIC_LABELS[metric]} chart, ${formatPeriod(range, today, formatter)}. ${describeReadout(headline)}`}
         height={PLOT_HEIGHT}
         selection={pointSelection}
       />
@@ -72,7 +75,7 @@ export function PeriodChartCard({ chart, placeholderReason, ...rangeProps }: Per
   const { metric, rangeSelection, onRangeChange } = rangeProps
   const isCompact = useIsCompact()
   const pointSelection = usePointSelection(chart)
-  const caption = (pointSelection.point?.getReadout() ?? chart?.headline)?.caption ?? ' '
+  const caption = (pointSelection.point?.getReadout() ?? chart?.headline)?.caption
   const canStep = placeholderReason !== 'locked' && placeholderReason !== 'invalidRange'
 
   return (
@@ -94,7 +97,7 @@ export function PeriodChartCard({ chart, placeholderReason, ...rangeProps }: Per
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm, minHeight: sizes.touchTarget, marginBottom: -spacing.sm },
-  compactHeader: { flexDirection: 'column-reverse', minHeight: sizes.touchTarget + spacing.xl },
+  compactHeader: { flexDirection: 'column-reverse', justifyContent: 'flex-end', minHeight: sizes.touchTarget + spacing.xl },
   caption: { flexShrink: 1 },
   body: { minHeight: BODY_MIN_HEIGHT, justifyContent: 'space-between', pointerEvents: 'box-none' },
   placeholder: { justifyContent: 'center' },

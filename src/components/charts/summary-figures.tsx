@@ -21,6 +21,6 @@ export function SummaryFigures({ figures }: { figures: SummaryFigure[] }): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // A card whose number needs more than a third of the row widens, and the row wraps.
-  figure: { flexGrow: 1, minWidth: '30%', gap: 2, padding: spacing.md },
+  // A card whose number is long widens, and the row wraps only when the three no longer fit.
+  figure: { flexGrow: 1, minWidth: '22%', gap: 2, padding: spacing.md },
 })

@@ -25,7 +25,7 @@ export function GoalSummaryCard({ status }: { status: GoalStatus }): ReactElemen
           {progress.isReached && <AppText variant="secondary" color="textSecondary">Well done!</AppText>}
           {projectedDate && <AppText variant="secondary" color="textSecondary">{describeProjectedDate(projectedDate, formatter)}</AppText>}
         </View>
-        <AppText variant="figure" color="weight" isTabular>{`${progress.percent}%`}</AppText>
+        {!progress.isReached && <AppText variant="figure" color="weight" isTabular>{`${progress.percent}%`}</AppText>}
       </View>
       <GoalProgressBar progress={progress} height={10} />
       <View style={styles.limits}>

@@ -1,7 +1,8 @@
-import type { Axis, TimeSpan } from './chart'
+import type { Axis, ChartPoint, TimeSpan } from './chart'
 import type { DateRange } from './date-range'
 import type { Formatter } from '@/domain/format/formatter'
 import type { LocalDate } from '@/domain/time/local-date'
+import type { Sample } from '@/domain/weight/weight-trend'
 import { scaleLinear, scaleUtc } from 'd3-scale'
 import { daysInWeek, millisecondsInDay } from 'date-fns/constants'
 import { fromEpochDay, listDatesInRange, toEpochDay } from '@/domain/time/local-date'
@@ -18,15 +19,17 @@ interface ValueAxisOptions {
   values: number[]
   /** Keeps identical or nearly identical values from filling the whole height. */
   minSpan: number
+  /** The least distance from values to either end. */
+  margin?: number
   formatTick: (value: number) => string
 }
 
 /** Returns an axis that starts and ends on round ticks, and never goes below 0. */
-export function createValueAxis({ values, minSpan, formatTick }: ValueAxisOptions): Axis {
+export function createValueAxis({ values, minSpan, margin = 0, formatTick }: ValueAxisOptions): Axis {
   const [min, max] = [Math.min(...values), Math.max(...values)]
-  const span = Math.max(max - min, minSpan)
-  const start = Math.max(0, min - (span - (max - min)) / 2)
-  const scale = scaleLinear().domain([start, Math.max(max, start + minSpan)]).nice(VALUE_TICK_COUNT)
+  const padding = Math.max(margin, (minSpan - (max - min)) / 2)
+  const start = Math.max(0, min - padding)
+  const scale = scaleLinear().domain([start, Math.max(max + margin, start + minSpan)]).nice(VALUE_TICK_COUNT)
   return {
     domain: scale.domain() as [number, number],
     ticks: scale.ticks(VALUE_TICK_COUNT).map(value => ({ value, label: formatTick(value) })),
@@ -41,6 +44,10 @@ export function getMidTime({ startTime, endTime }: TimeSpan): number {
   return (startTime + endTime) / 2
 }
 
+export function toSample(point: ChartPoint): Sample {
+  return { time: getMidTime(point), value: point.value }
+}
+
 function listRoundDates({ startTime, endTime }: TimeSpan): LocalDate[] {
   const firstTime = startTime + (endTime - startTime) * DATE_TICK_MARGIN_RATIO
   const dates = scaleUtc().domain([firstTime * millisecondsInDay, (endTime - 1) * millisecondsInDay]).ticks(MAX_DATE_TICK_COUNT)
@@ -49,11 +56,15 @@ function listRoundDates({ startTime, endTime }: TimeSpan): LocalDate[] {
   return dates.filter((_, index) => index % stride === 0).map(date => fromEpochDay(date.getTime() / millisecondsInDay))
 }
 
+/** Returns the shortest format that tells tickDates apart. Among month names, January shows its year. */
 function chooseDateFormat(tickDates: LocalDate[], formatter: Formatter): (localDate: LocalDate) => string {
-  if (tickDates.length > 1 && tickDates.every(localDate => localDate.endsWith('-01-01')))
-    return localDate => localDate.slice(0, 4)
-  const style = tickDates.every(localDate => localDate.endsWith('-01')) ? 'monthYearShort' : 'monthDay'
-  return localDate => formatter.formatDate(localDate, style)
+  const startsYear = (localDate: LocalDate): boolean => localDate.endsWith('-01-01')
+  if (tickDates.length < 2 || !tickDates.every(localDate => localDate.endsWith('-01')))
+    return localDate => formatter.formatDate(localDate, 'monthDay')
+  const months = tickDates.filter(localDate => !startsYear(localDate)).map(localDate => localDate.slice(5, 7))
+  if (tickDates.some(startsYear) && new Set(months).size === months.length)
+    return localDate => startsYear(localDate) ? localDate.slice(0, 4) : formatter.formatDate(localDate, 'monthShort')
+  return localDate => formatter.formatDate(localDate, 'monthYearShort')
 }
 
 /** Returns an axis in epoch days, on which every date has the same width and its tick at its center. */

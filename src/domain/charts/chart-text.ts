@@ -3,7 +3,6 @@ import type { Readout } from './chart'
 import type { DateRange } from './date-range'
 import type { Formatter, Quantity } from '@/domain/format/formatter'
 import type { LocalDate } from '@/domain/time/local-date'
-import { createQuantity } from '@/domain/format/formatter'
 import { getGranularity } from './buckets'
 
 const AGGREGATION_LABELS: Record<Granularity, string | null> = {
@@ -52,10 +51,6 @@ export function formatShare(part: number, total: number): string {
 
 export function createUnitlessQuantity(value: string): Quantity {
   return { value, unit: '', text: value }
-}
-
-export function formatBpm(bpm: number, formatter: Formatter): Quantity {
-  return createQuantity(formatter.formatNumber(bpm), 'bpm')
 }
 
 /** Returns readout as one spoken phrase. */

@@ -9,6 +9,7 @@ import { sumBy } from '@/domain/numbers/arithmetic'
 import { getTimeOfDay } from '@/domain/time/timestamp'
 import { convertFromStored, UNITS } from '@/domain/units/units'
 import { getWaterTargetMl } from '@/domain/water/water-target'
+import { toSample } from './axes'
 import { createVolumeAxis, describeTargetResult } from './volume-format'
 
 const TICK_TIMES: TimeOfDay[] = ['06:00', '12:00', '18:00']
@@ -47,7 +48,7 @@ export function createDayWaterChart(day: Day, settings: Settings, formatter: For
     timeAxis: { domain: [0, minutesInDay], ticks: TICK_TIMES.map(time => ({ value: toMinuteOfDay(time), label: formatter.formatTime(time) })) },
     valueAxis: createVolumeAxis([totalMl, targetMl].map(toDisplayed), settings.volumeUnit, formatter),
     points,
-    line: [{ time: 0, value: 0 }, ...points.map(point => ({ time: point.startTime, value: point.value }))],
+    line: [{ time: 0, value: 0 }, ...points.map(toSample)],
     referenceLine: { label: 'Target', segments: [{ startTime: 0, endTime: minutesInDay, value: toDisplayed(targetMl) }] },
     headline: { caption: 'Water through the day', quantity: formatter.formatTotalVolume(totalMl), detail: describeTargetResult(totalMl, targetMl, formatter) },
   }

@@ -1,13 +1,14 @@
 import type { BreakdownRow, PeriodChart, PeriodChartInput } from './chart'
 import type { HeartRateReading } from '@/domain/entries/entry-schemas'
-import type { Formatter } from '@/domain/format/formatter'
+import type { Formatter, Quantity } from '@/domain/format/formatter'
 import { heartRateReadingSchema } from '@/domain/entries/entry-schemas'
 import { HEART_RATE_CONTEXT_LABELS } from '@/domain/entries/labels'
-import { createDateAxis, createValueAxis } from './axes'
-import { createUnitlessQuantity, formatBpm, joinDetails } from './chart-text'
+import { formatBpm } from '@/domain/heart-rate/readings'
+import { createDateAxis, createValueAxis, toSample } from './axes'
+import { createUnitlessQuantity, joinDetails } from './chart-text'
 import { averageBy, createPeriodPoints, findExtentBy } from './period-points'
 
-const MIN_AXIS_SPAN_BPM = 20
+const AXIS_LIMITS_BPM = { minSpan: 20, margin: 1 }
 
 export type ContextFilter = HeartRateReading['context'] | 'all'
 
@@ -15,6 +16,10 @@ const getBpm = (reading: HeartRateReading): number => reading.bpm
 
 function filterReadings(readings: HeartRateReading[], filter: ContextFilter): HeartRateReading[] {
   return filter === 'all' ? readings : readings.filter(reading => reading.context === filter)
+}
+
+function formatAverageBpm(readings: HeartRateReading[]): Quantity {
+  return formatBpm(Math.round(averageBy(readings, getBpm)))
 }
 
 function describeReadings(readings: HeartRateReading[], formatter: Formatter): string {
@@ -29,19 +34,22 @@ export function createHeartRateChart(input: PeriodChartInput, filter: ContextFil
   if (readings.length === 0)
     return null
 
+  const points = createPeriodPoints(input, readings, {
+    measure: items => ({ value: averageBy(items, getBpm), extent: findExtentBy(items, getBpm) }),
+    describe: items => ({ quantity: formatAverageBpm(items), detail: describeReadings(items, formatter) }),
+  })
   const [minBpm, maxBpm] = findExtentBy(readings, getBpm)
+
   return {
     kind: 'extents',
     timeAxis: createDateAxis(range, formatter),
-    valueAxis: createValueAxis({ values: [minBpm, maxBpm], minSpan: MIN_AXIS_SPAN_BPM, formatTick: formatter.formatNumber }),
-    points: createPeriodPoints(input, readings, {
-      measure: items => ({ value: averageBy(items, getBpm), extent: findExtentBy(items, getBpm) }),
-      describe: items => ({ quantity: formatBpm(averageBy(items, getBpm), formatter), detail: describeReadings(items, formatter) }),
-    }),
-    headline: { caption: 'Average', quantity: formatBpm(averageBy(readings, getBpm), formatter), detail: filter === 'all' ? 'All readings' : HEART_RATE_CONTEXT_LABELS[filter] },
+    valueAxis: createValueAxis({ values: [minBpm, maxBpm], ...AXIS_LIMITS_BPM, formatTick: formatter.formatNumber }),
+    points,
+    line: points.map(toSample),
+    headline: { caption: 'Average', quantity: formatAverageBpm(readings), detail: filter === 'all' ? 'All readings' : HEART_RATE_CONTEXT_LABELS[filter] },
     figures: [
-      { label: 'Lowest', quantity: formatBpm(minBpm, formatter) },
-      { label: 'Highest', quantity: formatBpm(maxBpm, formatter) },
+      { label: 'Lowest', quantity: formatBpm(minBpm) },
+      { label: 'Highest', quantity: formatBpm(maxBpm) },
       { label: 'Readings', quantity: createUnitlessQuantity(formatter.formatNumber(readings.length)) },
     ],
   }
@@ -57,6 +65,6 @@ export function listContextBreakdown(input: PeriodChartInput): Array<BreakdownRo
       iconKey: context,
       title: HEART_RATE_CONTEXT_LABELS[context],
       subtitle: describeReadings(readings, input.formatter),
-      quantity: formatBpm(averageBy(readings, getBpm), input.formatter),
+      quantity: formatAverageBpm(readings),
     }))
 }

@@ -11,13 +11,15 @@ import { getTimeOfDay } from '@/domain/time/timestamp'
 import { convertFromStored, UNITS } from '@/domain/units/units'
 import { calculateGoalProgress, isNegligibleDifference } from '@/domain/weight/goal-progress'
 import { smoothSamples } from '@/domain/weight/weight-trend'
-import { createDateAxis, createValueAxis, getMidTime, toTimeSpan } from './axes'
+import { createDateAxis, createValueAxis, toSample, toTimeSpan } from './axes'
 import { getGranularity } from './buckets'
 import { createUnitlessQuantity } from './chart-text'
 import { averageBy, createPeriodPoints, findExtentBy } from './period-points'
 
 const TREND_BANDWIDTH_DAYS: Record<Granularity, number> = { day: 4, week: 10, month: 30, year: 180 }
-const MIN_AXIS_SPAN = 2
+
+/** In the displayed unit. The span is wide enough for whole-number ticks. */
+const AXIS_LIMITS = { minSpan: 3, margin: 0.1 }
 
 /** The span of a full 7-day period. A weekly rate from a shorter one would magnify daily fluctuations. */
 const MIN_RATE_SPAN_DAYS = 6
@@ -70,7 +72,7 @@ export function createWeightChart(input: PeriodChartInput, goal: WeightGoal | nu
         : `Logged at ${items.map(weight => formatter.formatTime(getTimeOfDay(weight.at))).join()}`,
     }),
   })
-  const line = smoothSamples(points.map(point => ({ time: getMidTime(point), value: point.value })), TREND_BANDWIDTH_DAYS[getGranularity(range)])
+  const line = smoothSamples(points.map(toSample), TREND_BANDWIDTH_DAYS[getGranularity(range)])
   const goalReference = goal ? createGoalReference(input, points, goal) : {}
   const values = [...points, ...line, ...goalReference.referenceLine?.segments ?? []].map(({ value }) => value)
 
@@ -82,7 +84,7 @@ export function createWeightChart(input: PeriodChartInput, goal: WeightGoal | nu
   return {
     kind: 'trend',
     timeAxis: createDateAxis(range, formatter),
-    valueAxis: createValueAxis({ values, minSpan: MIN_AXIS_SPAN, formatTick: value => formatter.formatNumber(value, { maxFractionDigits: 1 }) }),
+    valueAxis: createValueAxis({ values, ...AXIS_LIMITS, formatTick: formatter.formatNumber }),
     points,
     line,
     ...goalReference,
