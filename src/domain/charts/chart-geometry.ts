@@ -46,11 +46,13 @@ export function findNearestPointIndex({ points }: Chart, scales: ChartScales, x:
   return distances.indexOf(Math.min(...distances))
 }
 
-/** Returns the SVG path data of the chart's line and of the area below it, or null when there are fewer than two samples to join. */
-export function createLinePaths({ kind, line = [] }: Chart, { frame, toX, toY }: ChartScales): { linePath: string, areaPath: string } | null {
-  if (line.length < 2)
+/** Returns the SVG path data of the chart's line and of the area below it, or null when no part has two samples to join. */
+export function createLinePaths({ kind, lineParts = [] }: Chart, { frame, toX, toY }: ChartScales): { linePath: string, areaPath: string } | null {
+  const drawnParts = lineParts.filter(part => part.length > 1)
+  if (drawnParts.length === 0)
     return null
   const shape = area<Sample>(sample => toX(sample.time), frame.bottom, sample => toY(sample.value))
     .curve(kind === 'cumulative' ? curveStepAfter : curveMonotoneX)
-  return { linePath: shape.lineY1()(line) ?? '', areaPath: shape(line) ?? '' }
+  const topEdge = shape.lineY1()
+  return { linePath: drawnParts.map(part => topEdge(part)).join(''), areaPath: drawnParts.map(part => shape(part)).join('') }
 }

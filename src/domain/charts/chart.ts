@@ -46,7 +46,8 @@ export interface Chart {
   valueAxis: Axis
   /** At least one, in time order. */
   points: ChartPoint[]
-  line?: Sample[]
+  /** The parts of the line, which has a gap between each and the next. */
+  lineParts?: Sample[][]
   referenceLine?: ReferenceLine
   /** Replaces referenceLine when its value lies far outside valueAxis. */
   distantReference?: { label: string, side: 'above' | 'below' }

@@ -48,7 +48,7 @@ export function createDayWaterChart(day: Day, settings: Settings, formatter: For
     timeAxis: { domain: [0, minutesInDay], ticks: TICK_TIMES.map(time => ({ value: toMinuteOfDay(time), label: formatter.formatTime(time) })) },
     valueAxis: createVolumeAxis([totalMl, targetMl].map(toDisplayed), settings.volumeUnit, formatter),
     points,
-    line: [{ time: 0, value: 0 }, ...points.map(toSample)],
+    lineParts: [[{ time: 0, value: 0 }, ...points.map(toSample)]],
     referenceLine: { label: 'Target', segments: [{ startTime: 0, endTime: minutesInDay, value: toDisplayed(targetMl) }] },
     headline: { caption: 'Water through the day', quantity: formatter.formatTotalVolume(totalMl), detail: describeTargetResult(totalMl, targetMl, formatter) },
   }

@@ -13,6 +13,12 @@ it('has the minimum, average and maximum of each day', () => {
   expect(createHeartRateChart(INPUT, 'all')?.points).toMatchObject([{ value: 70, extent: [70, 70] }, { value: 84, extent: [60, 130] }])
 })
 
+it('breaks the line of averages at a day without readings', () => {
+  const readings = ['2027-01-05', '2027-01-06', '2027-01-08'].map(localDate => createReading({ localDate }))
+
+  expect(createHeartRateChart(createChartInput(readings), 'all')?.lineParts?.map(part => part.length)).toEqual([2, 1])
+})
+
 it('summarizes all readings of the period', () => {
   expect(getFigureTexts(createHeartRateChart(INPUT, 'all'))).toEqual({ Lowest: '60 bpm', Highest: '130 bpm', Readings: '4' })
 })

@@ -1,4 +1,4 @@
-import type { BreakdownRow, PeriodChart, PeriodChartInput } from './chart'
+import type { BreakdownRow, ChartPoint, PeriodChart, PeriodChartInput } from './chart'
 import type { HeartRateReading } from '@/domain/entries/entry-schemas'
 import type { Formatter, Quantity } from '@/domain/format/formatter'
 import { heartRateReadingSchema } from '@/domain/entries/entry-schemas'
@@ -27,6 +27,18 @@ function describeReadings(readings: HeartRateReading[], formatter: Formatter): s
   return joinDetails(formatter.formatCount(readings.length, 'reading'), minBpm === maxBpm ? null : `${minBpm} to ${maxBpm} bpm`)
 }
 
+function splitAtGaps(points: ChartPoint[]): ChartPoint[][] {
+  const parts: ChartPoint[][] = []
+  for (const point of points) {
+    const lastPart = parts.at(-1)
+    if (lastPart?.at(-1)?.endTime === point.startTime)
+      lastPart.push(point)
+    else
+      parts.push([point])
+  }
+  return parts
+}
+
 /** Returns null when no reading of the period passes filter. */
 export function createHeartRateChart(input: PeriodChartInput, filter: ContextFilter): PeriodChart | null {
   const { range, formatter } = input
@@ -45,7 +57,7 @@ export function createHeartRateChart(input: PeriodChartInput, filter: ContextFil
     timeAxis: createDateAxis(range, formatter),
     valueAxis: createValueAxis({ values: [minBpm, maxBpm], ...AXIS_LIMITS_BPM, formatTick: formatter.formatNumber }),
     points,
-    line: points.map(toSample),
+    lineParts: splitAtGaps(points).map(part => part.map(toSample)),
     headline: { caption: 'Average', quantity: formatAverageBpm(readings), detail: filter === 'all' ? 'All readings' : HEART_RATE_CONTEXT_LABELS[filter] },
     figures: [
       { label: 'Lowest', quantity: formatBpm(minBpm) },

@@ -86,7 +86,7 @@ export function createWeightChart(input: PeriodChartInput, goal: WeightGoal | nu
     timeAxis: createDateAxis(range, formatter),
     valueAxis: createValueAxis({ values, ...AXIS_LIMITS, formatTick: formatter.formatNumber }),
     points,
-    line,
+    lineParts: [line],
     ...goalReference,
     headline: { caption: 'Last weigh-in', quantity: formatter.formatWeight(last.kg), detail: formatter.formatCount(weights.length, 'weigh-in') },
     figures: [...listChangeFigures(input, first, last), closingFigure],
