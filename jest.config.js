@@ -21,6 +21,11 @@ function createScreenProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    moduleNameMapper: {
+      ...sharedConfig.moduleNameMapper,
+      // Metro resolves this to the source too. In the compiled file, the worklets plugin does not recognize the gestures.
+      '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     transform: { '\\.mjs$': 'babel-jest' },
     setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup.js'],

@@ -13,8 +13,12 @@ export interface ToastContent {
   action?: { label: string, onPress: () => void }
 }
 
+export type ToastPresenter = (content: ToastContent) => void
+
 /** The toast is below an open sheet on iOS, so a sheet shows its own errors inline. */
 export function showToast(content: ToastContent): void {
+  if (content.isError)
+    playHaptic('error')
   AccessibilityInfo.announceForAccessibility(content.message)
   Toast.show({ type: 'pill', props: content, visibilityTime: content.action || content.isError ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS })
 }
@@ -24,7 +28,6 @@ export function hideToast(): void {
 }
 
 export function showErrorToast(message: string): void {
-  playHaptic('error')
   showToast({ message, isError: true })
 }
 
@@ -38,6 +41,10 @@ export function runWithErrorToast(write: () => void): void {
   }
 }
 
+export function createUndoToast(message: string, undo: () => void): ToastContent {
+  return { message, action: { label: 'Undo', onPress: () => runWithErrorToast(undo) } }
+}
+
 export function showUndoToast(message: string, undo: () => void): void {
-  showToast({ message, action: { label: 'Undo', onPress: () => runWithErrorToast(undo) } })
+  showToast(createUndoToast(message, undo))
 }

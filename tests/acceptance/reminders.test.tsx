@@ -1,12 +1,11 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library'
+import { screen } from 'expo-router/testing-library'
 import { renderApp } from '../support/render-app'
-import { enterText, pressButton } from '../support/user-actions'
+import { enterText, pressButton, setSwitch } from '../support/user-actions'
 
 async function fillWaterReminders(endTime: string) {
   const services = await renderApp({ initialUrl: '/me' })
   await pressButton('Reminders, Off')
-  // The testing library does not find Android's switch by its role.
-  await act(async () => fireEvent(screen.getByLabelText('Water'), 'valueChange', true))
+  await setSwitch('Water', true)
   await enterText('Start picker', '09:00')
   await enterText('End picker', endTime)
   await pressButton('Shorter interval')

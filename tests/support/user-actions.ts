@@ -20,8 +20,9 @@ export async function enterText(label: Name, text: string) {
   await advanceTime()
 }
 
-export async function setSwitch(name: Name, isOn: boolean) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn)
+/** The testing library does not find Android's switch by its role. */
+export async function setSwitch(label: Name, isOn: boolean) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', isOn)
   await advanceTime()
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import type { Pagination } from './page-swiper'
-import type { CalendarNavigation } from './use-calendar-navigation'
 import type { CalendarMonth } from '@/domain/calendar/calendar-month'
+import type { CalendarNavigation } from '@/hooks/use-calendar-navigation'
 import { StyleSheet } from 'react-native'
 import { Card } from '@/components/ui/card'
 import { addMonths, getFirstDate, getYear, MIN_MONTH } from '@/domain/calendar/month'

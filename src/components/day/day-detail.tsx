@@ -29,9 +29,9 @@ export function DayDetail({ localDate }: { localDate: LocalDate }): ReactElement
         <>
           <QuickTiles localDate={localDate} />
           <AddButtons localDate={localDate === today ? null : localDate} />
-          <MessageCard localDate={localDate} />
         </>
       )}
+      {(localDate <= today || day.dailyMessages.length > 0) && <MessageCard localDate={localDate} />}
       <DayWaterChart localDate={localDate} />
       {entries.length > 0 ? <EntryList key={localDate} entries={entries} /> : <EmptyDayCard day={day} />}
     </StackScreen>

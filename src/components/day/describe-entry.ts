@@ -8,7 +8,7 @@ import Weight from 'lucide-react-native/icons/weight'
 import { getCategoryIcon } from '@/components/categories/category-icons'
 import { getCategoryLabel } from '@/domain/categories/category-rules'
 import { HEART_RATE_CONTEXT_LABELS, MEAL_LABELS } from '@/domain/entries/labels'
-import { createQuantity } from '@/domain/format/formatter'
+import { formatBpm } from '@/domain/heart-rate/readings'
 
 interface EntryDescription {
   icon: LucideIcon
@@ -38,9 +38,7 @@ export function describeEntry({ table, row }: TimedEntry, { formatter, beverageC
     }
     case 'weightEntries':
       return { icon: Weight, color: 'weight', title: 'Weight', details: [], quantity: formatter.formatWeight(row.kg), editorPath: '/weight' }
-    case 'heartRateReadings': {
-      const quantity = createQuantity(String(row.bpm), 'bpm')
-      return { icon: HeartPulse, color: 'heartRate', title: 'Heart rate', details: [HEART_RATE_CONTEXT_LABELS[row.context]], quantity, editorPath: '/reading' }
-    }
+    case 'heartRateReadings':
+      return { icon: HeartPulse, color: 'heartRate', title: 'Heart rate', details: [HEART_RATE_CONTEXT_LABELS[row.context]], quantity: formatBpm(row.bpm), editorPath: '/reading' }
   }
 }

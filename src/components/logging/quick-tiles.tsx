@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { openCategoryEditor } from '@/components/categories/open-category-editor'
 import { playHaptic } from '@/hooks/haptics'
+import { runWithErrorToast } from '@/hooks/toast'
 import { useQuickLog } from '@/hooks/use-quick-log'
 import { useQuickTiles } from '@/hooks/use-quick-tiles'
 import { spacing } from '@/theme/metrics'
@@ -42,7 +43,7 @@ export function QuickTiles({ localDate }: { localDate: LocalDate | null }): Reac
           haptic="impact"
           accessibilityActions={[{ name: 'longpress', label: 'Change amount' }]}
           onAccessibilityAction={() => openSheetWithAmountFocused(option, localDate)}
-          onPress={() => logOption(option, localDate)}
+          onPress={() => runWithErrorToast(() => logOption(option, localDate))}
           onLongPress={() => openSheetWithAmountFocused(option, localDate)}
           style={tileStyle}
         />

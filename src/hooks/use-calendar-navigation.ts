@@ -2,8 +2,8 @@ import type { Month } from '@/domain/calendar/month'
 import { useState } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { getFirstDate, getMonth } from '@/domain/calendar/month'
-import { useFormatter } from '@/hooks/use-app-context'
-import { useToday } from '@/hooks/use-clock'
+import { useFormatter } from './use-app-context'
+import { useToday } from './use-clock'
 
 export interface CalendarNavigation {
   month: Month
