@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react'
 import type { DestinationId } from '@/domain/backup/backup-status'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { StyleSheet, View } from 'react-native'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { describeConflict, FAILURE_TEXTS } from '@/domain/backup/backup-text'
 import { useFormatter, useStores } from '@/hooks/use-app-context'
 import { useDestinationStatus, useReplaceBackup } from '@/hooks/use-backup'
+import { spacing } from '@/theme/metrics'
 import { FAILURE_ICONS, PAUSE_ICON } from './cloud-state'
 import { RestoreButton } from './restore-button'
 
@@ -21,14 +23,16 @@ export function BackupNotice({ destinationId, isDismissible }: BackupNoticeProps
   const { pause, failure, isRunning } = useDestinationStatus(destinationId)
   const replaceBackup = useReplaceBackup(destinationId)
   const isCloud = destinationId === 'cloud'
-  const dismissButton = isDismissible && <Button label="Not now" variant="plain" size="small" onPress={() => backup.getState().dismissNotice(destinationId)} />
+  const dismissButton = isDismissible && <Button label="Not now" variant="plain" size="small" style={styles.dismissButton} onPress={() => backup.getState().dismissNotice(destinationId)} />
 
   if (pause) {
     return (
       <Banner {...PAUSE_ICON} title={isCloud ? 'Backup is paused' : 'Is something missing?'} message={describeConflict(pause.conflict, destinationId, formatter)}>
         {dismissButton}
-        <Button label="Replace backup" variant="secondary" size="small" disabled={isRunning} onPress={replaceBackup} />
-        <RestoreButton size="small" />
+        <View style={styles.decisionButtons}>
+          <Button label="Replace backup" variant="secondary" size="small" disabled={isRunning} onPress={replaceBackup} />
+          <RestoreButton size="small" />
+        </View>
       </Banner>
     )
   }
@@ -46,3 +50,8 @@ export function BackupNotice({ destinationId, isDismissible }: BackupNoticeProps
     </Banner>
   )
 }
+
+const styles = StyleSheet.create({
+  dismissButton: { paddingHorizontal: spacing.xs },
+  decisionButtons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+})

@@ -18,7 +18,7 @@ export function RecoveryBanner(): ReactElement | null {
     return null
 
   return (
-    <Banner icon={History} color="success" title="Your history is still on this phone" message={describeBackup(recoverableBackup, formatter)}>
+    <Banner icon={History} color="success" title="Your history is still here" message={describeBackup(recoverableBackup, formatter)}>
       <Button label="Restore" size="small" isLoading={isRestoring} onPress={() => restoreBackup(recoverableBackup.location)} />
     </Banner>
   )
