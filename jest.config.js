@@ -37,7 +37,7 @@ module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
   projects: [
-    { ...sharedConfig, displayName: 'unit', testMatch: ['<rootDir>/{src,dev,tests}/**/*.test.ts'] },
+    { ...sharedConfig, displayName: 'unit', transform: { '\\.(?:m?js|tsx?)$': 'babel-jest' }, testMatch: ['<rootDir>/{src,dev,tests}/**/*.test.ts'] },
     createScreenProject('ios', ['<rootDir>/tests/{acceptance,screens}/**/*.test.tsx']),
     createScreenProject('android', ['<rootDir>/tests/{acceptance,android}/**/*.test.tsx']),
   ],

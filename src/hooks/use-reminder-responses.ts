@@ -2,14 +2,13 @@ import type { Href } from 'expo-router'
 import type { ReminderKind } from '@/domain/reminders/reminder-plan'
 import type { NotificationResponse } from '@/services/notifier/notifier'
 import { router, usePathname, useSegments } from 'expo-router'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
-import { resolveEntryTime } from '@/domain/entries/entry-time'
-import { createEntryFromOption } from '@/domain/logging/create-entry'
-import { describeOption } from '@/domain/logging/describe-option'
+import { useEffect, useEffectEvent } from 'react'
 import { getFirstDrinkOption } from '@/domain/logging/log-options'
 import { parseReminderKind } from '@/domain/reminders/reminder-plan'
-import { SAVE_ERROR_MESSAGE, showErrorToast, showUndoToast } from './toast'
-import { useFormatter, useServices, useStores } from './use-app-context'
+import { SAVE_ERROR_MESSAGE } from './toast'
+import { useServices, useStores } from './use-app-context'
+import { useDeferredToast } from './use-deferred-toast'
+import { useQuickLog } from './use-quick-log'
 
 const SHEET_HREFS = {
   water: { pathname: '/drink' },
@@ -21,12 +20,12 @@ const SHEET_HREFS = {
 
 /** Acts on each tap on a reminder or on its log button exactly once, including the one that launched the app. */
 export function useReminderResponses(): void {
-  const { notifier, createId } = useServices()
-  const { reminders, entries, beverageCategories, clock } = useStores()
-  const formatter = useFormatter()
+  const { notifier } = useServices()
+  const { reminders, beverageCategories } = useStores()
   const pathname = usePathname()
   const segments: string[] = useSegments()
   const deferToast = useDeferredToast(segments.includes('(sheets)'))
+  const logOption = useQuickLog(deferToast)
 
   /** A sheet with unsaved input asks before dismissTo closes it, and stays open when the user declines. */
   function openTab(href: '/' | '/measure'): void {
@@ -43,12 +42,8 @@ export function useReminderResponses(): void {
       router.push(SHEET_HREFS[kind])
   }
 
-  /** Unlike useQuickLog, it stores the drink now and can show the toast later. */
   function logFirstDrink(): void {
-    const option = getFirstDrinkOption(beverageCategories.getState().categories)
-    const entryTime = resolveEntryTime({ localDate: null, time: null }, clock.getState().readNow())
-    const inverse = entries.getState().applyChange({ added: [createEntryFromOption(option, createId(), entryTime)] })
-    deferToast(() => showUndoToast(`${describeOption(option, formatter)} added`, () => entries.getState().applyChange(inverse)))
+    logOption(getFirstDrinkOption(beverageCategories.getState().categories), null)
     openTab('/')
   }
 
@@ -65,24 +60,9 @@ export function useReminderResponses(): void {
       notifier.dismiss(response.id).catch(() => {})
     }
     catch {
-      deferToast(() => showErrorToast(SAVE_ERROR_MESSAGE))
+      deferToast({ message: SAVE_ERROR_MESSAGE, isError: true })
     }
   })
 
   useEffect(() => notifier.subscribeToResponses(response => handleResponse(response)), [notifier])
-}
-
-/** Returns the function that runs its callback as soon as no sheet is open, because a sheet covers the toast on iOS. */
-function useDeferredToast(isSheetOpen: boolean): (show: () => void) => void {
-  const [pendingToast, setPendingToast] = useState<{ show: () => void } | null>(null)
-  const shownToast = useRef(pendingToast)
-
-  useEffect(() => {
-    if (isSheetOpen || pendingToast === shownToast.current)
-      return
-    shownToast.current = pendingToast
-    pendingToast?.show()
-  }, [isSheetOpen, pendingToast])
-
-  return show => setPendingToast({ show })
 }

@@ -6,6 +6,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import Lock from 'lucide-react-native/icons/lock'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { RecoveryBanner } from '@/components/backup/recovery-banner'
 import { DisclaimerCard } from '@/components/settings/disclaimer-card'
 import { AppIcon } from '@/components/ui/app-icon'
 import { AppText } from '@/components/ui/app-text'
@@ -32,6 +33,7 @@ export default function WelcomeRoute(): ReactElement {
         {FEATURES.map(feature => <FeatureRow key={feature.title} {...feature} />)}
       </View>
       <DisclaimerCard />
+      <RecoveryBanner />
       <Button label="Accept and continue" onPress={() => router.navigate('/welcome/setup')} />
     </ScrollView>
   )

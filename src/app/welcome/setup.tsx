@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { router } from 'expo-router'
 import { View } from 'react-native'
-import { RecoveryBanner } from '@/components/backup/recovery-banner'
 import { UnitsFields } from '@/components/settings/units-fields'
 import { AppText } from '@/components/ui/app-text'
 import { Button } from '@/components/ui/button'
@@ -28,7 +27,6 @@ export default function SetupRoute(): ReactElement {
         <AppText role="heading" variant="title">Set your target</AppText>
         <AppText color="textSecondary">You can change all of this later.</AppText>
       </View>
-      <RecoveryBanner />
       <UnitsFields form={form} />
     </FormLayout>
   )
