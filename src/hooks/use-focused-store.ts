@@ -1,13 +1,19 @@
 import type { StoreApi } from 'zustand'
 import { useIsFocused } from 'expo-router'
-import { useSyncExternalStore } from 'react'
+import { useState, useSyncExternalStore } from 'react'
 
 function subscribeToNothing(): () => void {
   return () => {}
 }
 
-/** Like zustand's useStore, but a hidden screen is not notified; it catches up when it regains focus. */
+/** Like zustand's useStore, but a hidden screen is not notified and keeps the selection that it last showed. */
 export function useFocusedStore<State, Selection>(store: StoreApi<State>, selectState: (state: State) => Selection): Selection {
   const isFocused = useIsFocused()
-  return useSyncExternalStore(isFocused ? store.subscribe : subscribeToNothing, () => selectState(store.getState()))
+  const selection = useSyncExternalStore(isFocused ? store.subscribe : subscribeToNothing, () => selectState(store.getState()))
+
+  // Every navigation re-renders hidden screens, which would then recompute from the new selection.
+  const [shownSelection, setShownSelection] = useState(selection)
+  if (isFocused && shownSelection !== selection)
+    setShownSelection(selection)
+  return isFocused ? selection : shownSelection
 }

@@ -12,8 +12,8 @@ import { projectGoalDate } from '@/domain/weight/weight-trend'
 import { useAmountInput } from './use-amount-input'
 import { useStores } from './use-app-context'
 import { useToday } from './use-clock'
+import { useHistory } from './use-history'
 import { useSettings } from './use-settings'
-import { useShownHistory } from './use-shown-history'
 
 export interface GoalStatus {
   goal: WeightGoal
@@ -42,7 +42,7 @@ export function useGoalStatus(): GoalStatus | null {
 }
 
 export function useProjectedGoalDate(status: GoalStatus | null): LocalDate | null {
-  const history = useShownHistory()
+  const history = useHistory()
   const today = useToday()
   const targetKg = status && !status.progress.isReached ? status.goal.targetKg : null
   return useMemo(() => targetKg === null ? null : projectGoalDate(history, targetKg, today), [history, targetKg, today])

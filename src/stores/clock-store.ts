@@ -44,6 +44,11 @@ export function createClockStore(clock: Clock): ClockStore {
       return now
     },
 
-    refreshPreferences: () => set({ preferences: clock.getRegionalPreferences() }),
+    refreshPreferences() {
+      const preferences = clock.getRegionalPreferences()
+      // A new object would re-render every screen.
+      if (JSON.stringify(preferences) !== JSON.stringify(get().preferences))
+        set({ preferences })
+    },
   }))
 }

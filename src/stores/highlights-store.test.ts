@@ -1,10 +1,10 @@
-import { yieldToEventLoop } from '@/domain/scheduling/yield-to-event-loop'
+import { waitForDuration } from '@/domain/scheduling/timeout'
 import { createDrink, createReading, createWeight } from '../../tests/support/entry-factories'
 import { createTestStores } from '../../tests/support/test-services'
 
 async function addEntries(stores, ...added) {
   stores.entries.getState().applyChange({ added })
-  await yieldToEventLoop()
+  await waitForDuration(0)
 }
 
 it('finds the latest weight by date, not by order of saving', async () => {
@@ -38,7 +38,7 @@ it('moves today\'s result into the streak at midnight', async () => {
 
   services.clock.setNow('2027-01-12T00:00:01-05:00')
   stores.clock.getState().readNow()
-  await yieldToEventLoop()
+  await waitForDuration(0)
 
   expect(stores.highlights.getState().streakBeforeToday).toBe(1)
 })

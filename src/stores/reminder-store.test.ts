@@ -2,7 +2,7 @@ import type { FakeOptions } from '../../dev/create-fake-services'
 import type { ReminderConfig } from '@/domain/reminders/reminder-config'
 import type { NotificationResponse } from '@/services/notifier/notifier'
 import { DEFAULT_REMINDER_CONFIG } from '@/domain/reminders/reminder-config'
-import { yieldToEventLoop } from '@/domain/scheduling/yield-to-event-loop'
+import { waitForDuration } from '@/domain/scheduling/timeout'
 import { openDatabase } from '@/storage/database'
 import { REMINDER_CONFIG } from '@/storage/stored-values'
 import { createDrink, createFood } from '../../tests/support/entry-factories'
@@ -69,9 +69,9 @@ describe('saveConfig', () => {
   it('leaves only the later config scheduled when it is saved during a rebuild', async () => {
     const { getState, notifier, listScheduledIds } = createFixture()
     const { schedule } = notifier
-    jest.spyOn(notifier, 'schedule').mockImplementation((...parameters) => yieldToEventLoop().then(() => schedule(...parameters)))
+    jest.spyOn(notifier, 'schedule').mockImplementation((...parameters) => waitForDuration(0).then(() => schedule(...parameters)))
     const firstSave = getState().saveConfig(MORNING_CONFIG)
-    await yieldToEventLoop()
+    await waitForDuration(0)
 
     await Promise.all([firstSave, getState().saveConfig({ ...DEFAULT_REMINDER_CONFIG, weightEnabled: true })])
 
@@ -180,7 +180,7 @@ describe('changes in other stores', () => {
 
     services.clock.setTimeZone('Asia/Tokyo')
     stores.clock.getState().readNow()
-    await yieldToEventLoop()
+    await waitForDuration(0)
 
     expect(schedule).toHaveBeenCalledTimes(3)
   })
@@ -190,7 +190,7 @@ describe('changes in other stores', () => {
     const getPermission = jest.spyOn(notifier, 'getPermission')
 
     stores.entries.getState().applyChange({ added: [createDrink()] })
-    await yieldToEventLoop()
+    await waitForDuration(0)
 
     expect(getPermission).not.toHaveBeenCalled()
   })
@@ -199,7 +199,7 @@ describe('changes in other stores', () => {
     const { stores, notifier } = await createScheduledFixture()
 
     stores.beverageCategories.getState().createCategory({ name: 'Water', icon: 'glass-water', defaultMl: 500 })
-    await yieldToEventLoop()
+    await waitForDuration(0)
 
     expect(notifier.getLogButtonTitle()).toBe('Log Water, 500 ml')
   })
@@ -208,7 +208,7 @@ describe('changes in other stores', () => {
     const { stores, notifier } = await createScheduledFixture()
 
     stores.settings.getState().updateSettings({ volumeUnit: 'flOz' })
-    await yieldToEventLoop()
+    await waitForDuration(0)
 
     expect(notifier.getLogButtonTitle()).toBe('Log Water, 8.5 fl oz')
   })
@@ -220,7 +220,7 @@ describe('a restore', () => {
     const database = openDatabase(services.openKeyValueStore)
     createReminderStore({ ...createStores(services), services, database })
     await database.replaceData(async instance => instance.write(REMINDER_CONFIG, config))
-    await yieldToEventLoop()
+    await waitForDuration(0)
     return { notifier: services.notifier, storedIds: database.read(REMINDER_CONFIG).scheduledIds }
   }
 

@@ -6,9 +6,9 @@ import { Card } from '@/components/ui/card'
 import { describeReadout } from '@/domain/charts/chart-text'
 import { createDayWaterChart } from '@/domain/charts/day-water-chart'
 import { useFormatter } from '@/hooks/use-app-context'
+import { useHistory } from '@/hooks/use-history'
 import { usePointSelection } from '@/hooks/use-point-selection'
 import { useSettings } from '@/hooks/use-settings'
-import { useShownHistory } from '@/hooks/use-shown-history'
 import { ChartPlot } from './chart-plot'
 import { ChartReadout } from './chart-readout'
 
@@ -16,7 +16,7 @@ const PLOT_HEIGHT = 164
 
 /** Renders nothing for a day without drinks. */
 export function DayWaterChart({ localDate }: { localDate: LocalDate }): ReactElement | null {
-  const history = useShownHistory()
+  const history = useHistory()
   const settings = useSettings()
   const formatter = useFormatter()
   const chart = useMemo(() => createDayWaterChart(history.readDay(localDate), settings, formatter), [history, localDate, settings, formatter])

@@ -3,9 +3,10 @@ import type { Day } from '@/domain/entries/entry-tables'
 import type { Formatter } from '@/domain/format/formatter'
 import type { Settings } from '@/domain/settings/settings'
 import type { TimeOfDay } from '@/domain/time/timestamp'
-import { minutesInDay, minutesInHour } from 'date-fns/constants'
+import { minutesInDay } from 'date-fns/constants'
 import { sumVolumeMl } from '@/domain/entries/day-totals'
 import { sumBy } from '@/domain/numbers/arithmetic'
+import { toMinuteOfDay } from '@/domain/time/minute-of-day'
 import { getTimeOfDay } from '@/domain/time/timestamp'
 import { convertFromStored, UNITS } from '@/domain/units/units'
 import { getWaterTargetMl } from '@/domain/water/water-target'
@@ -13,10 +14,6 @@ import { toSample } from './axes'
 import { createVolumeAxis, describeTargetResult } from './volume-format'
 
 const TICK_TIMES: TimeOfDay[] = ['06:00', '12:00', '18:00']
-
-function toMinuteOfDay(time: TimeOfDay): number {
-  return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3))
-}
 
 /** Returns the running total of day over its wall-clock hours, or null without drinks. Drinks of the same minute share a point. */
 export function createDayWaterChart(day: Day, settings: Settings, formatter: Formatter): Chart | null {

@@ -1,18 +1,11 @@
 import type { Day, History } from './entry-tables'
 import type { LocalDate } from '@/domain/time/local-date'
-import { yieldToEventLoop } from '@/domain/scheduling/yield-to-event-loop'
+import { forEachInChunks } from '@/domain/scheduling/for-each-in-chunks'
 
-const DAYS_PER_CHUNK = 100
+/** Parsing a chunk takes about half a frame without a JIT compiler. */
+const DAYS_PER_CHUNK = 200
 
-/**
- * Calls visitDay for each of localDates until it returns false, and yields to the event loop between chunks.
- * The first chunk runs synchronously.
- */
-export async function scanHistory(history: History, localDates: readonly LocalDate[], visitDay: (day: Day) => boolean): Promise<void> {
-  for (const [index, localDate] of localDates.entries()) {
-    if (index > 0 && index % DAYS_PER_CHUNK === 0)
-      await yieldToEventLoop()
-    if (!visitDay(history.readDay(localDate)))
-      return
-  }
+/** Calls visitDay for each of localDates, in chunks, until it returns false. */
+export function scanHistory(history: History, localDates: readonly LocalDate[], visitDay: (day: Day) => boolean): Promise<void> {
+  return forEachInChunks(localDates, DAYS_PER_CHUNK, localDate => visitDay(history.readDay(localDate)))
 }

@@ -1,12 +1,16 @@
-import { yieldToEventLoop } from './yield-to-event-loop'
+import { waitForDuration } from './timeout'
 
-/** Calls visitItem for each of items, and yields to the event loop after every chunkSize items. */
-export async function forEachInChunks<Item>(items: Iterable<Item>, chunkSize: number, visitItem: (item: Item, index: number) => void): Promise<void> {
+/**
+ * Calls visitItem for each of items until it returns false. The first chunkSize items are visited synchronously,
+ * and each later chunk in its own task, so that touches and frames are processed in between.
+ */
+export async function forEachInChunks<Item>(items: Iterable<Item>, chunkSize: number, visitItem: (item: Item, index: number) => unknown): Promise<void> {
   let index = 0
   for (const item of items) {
-    visitItem(item, index)
+    if (visitItem(item, index) === false)
+      return
     index += 1
     if (index % chunkSize === 0)
-      await yieldToEventLoop()
+      await waitForDuration(0)
   }
 }
