@@ -129,3 +129,30 @@ dialog button {
 dialog button.destructive {
   color: light-dark(#dc2626, #f87171);
 }
+
+/* The browser's switch has a thin track. This gives it the shape of a phone's. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']) > div:first-child {
+  height: 100%;
+  border-radius: 16px;
+  background: rgb(128 128 128 / 28%) !important;
+}
+
+div:has(> input[role='switch']:checked) > div:first-child {
+  background: #34c759 !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  width: 27px !important;
+  height: 27px !important;
+  margin-left: 2px !important;
+  background: white !important;
+}
+
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  margin-left: -29px !important;
+}

@@ -45,8 +45,8 @@ export function HeartRateCard(): ReactElement {
     <MetricCard {...CARD_PROPS} accessibilityLabel={`Heart rate, ${isLoading ? 'loading' : 'no readings yet'}`} onPress={() => router.navigate('/measure')}>
       {!isLoading && (
         <>
-          <AppText variant="bodyStrong">No readings</AppText>
-          <AppText variant="caption" color="textSecondary">Measure with your fingertip</AppText>
+          <AppText variant="bodyStrong">No reading yet</AppText>
+          <AppText variant="caption" color="textSecondary">Tap to measure</AppText>
         </>
       )}
     </MetricCard>

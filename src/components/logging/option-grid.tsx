@@ -13,11 +13,14 @@ interface OptionGridProps<Option extends LogOption> {
   onSelect: (option: Option) => void
 }
 
-/** Uses a fourth column where it fits and three columns would need more than two rows. */
-function countColumns(tileCount: number, widthAtDefaultTextSize: number): number {
+const MAX_NAME_LENGTH_IN_FOUR_COLUMNS = 10
+
+/** Uses a fourth column where the names fit and three columns would need more than two rows. */
+function countColumns(options: LogOption[], widthAtDefaultTextSize: number): number {
   if (widthAtDefaultTextSize < 260)
     return 2
-  return tileCount > 6 && widthAtDefaultTextSize >= 370 ? 4 : 3
+  const doNamesFit = widthAtDefaultTextSize >= 370 && options.every(option => option.name.length <= MAX_NAME_LENGTH_IN_FOUR_COLUMNS)
+  return doNamesFit && options.length >= 6 ? 4 : 3
 }
 
 /** The category choice of a sheet, with a tile that creates a category. Other food is the last tile. */
@@ -26,7 +29,7 @@ export function OptionGrid<Option extends LogOption>({ options, selected, onSele
   const isSelected = (option: Option): boolean => option.categoryId === selected.categoryId
   // An edited entry can have a category that is no longer offered.
   const shownOptions = options.some(isSelected) ? options : [selected, ...options]
-  const columnCount = countColumns(shownOptions.length + 1, width / fontScale)
+  const columnCount = countColumns(shownOptions, width / fontScale)
   const tileStyle = { width: Math.floor((width - 2 * spacing.lg - (columnCount - 1) * spacing.sm) / columnCount) }
 
   function renderOption(option: Option): ReactElement {

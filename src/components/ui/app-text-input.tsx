@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react'
 import type { TextInputProps } from 'react-native'
 import type { TextVariant } from '@/theme/typography'
-import { TextInput } from 'react-native'
+import { StyleSheet, TextInput } from 'react-native'
 import { useColors } from '@/hooks/use-theme'
 import { getMaxFontScale, typography } from '@/theme/typography'
 
@@ -20,8 +20,12 @@ export function AppTextInput({ variant = 'body', style, ...inputProps }: AppText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.water}
-      style={[{ fontFamily, fontSize, color: colors.text, padding: 0 }, style]}
+      style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
       {...inputProps}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  input: { padding: 0 },
+})

@@ -27,6 +27,6 @@ export function FieldError({ children: message }: { children?: string | null }):
 
 const styles = StyleSheet.create({
   error: { flexDirection: 'row', gap: 6, paddingBottom: spacing.xs },
-  icon: { marginTop: 2 },
+  icon: { flexShrink: 0, marginTop: 2 },
   message: { flexShrink: 1 },
 })

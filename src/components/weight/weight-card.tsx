@@ -31,7 +31,7 @@ export function WeightCard(): ReactElement {
     return (
       <MetricCard {...CAPTION} accessibilityLabel="No weight yet, add your first" onPress={() => router.navigate('/weight')}>
         <AppText variant="bodyStrong">No weight yet</AppText>
-        <AppText variant="caption" color="textSecondary">Tap to add your first</AppText>
+        <AppText variant="caption" color="textSecondary">Tap to add it</AppText>
       </MetricCard>
     )
   }

@@ -96,7 +96,7 @@ export function WeightGoalSheet({ latestKg }: { latestKg: number | null }): Reac
       <AmountField control={control} name="target" label="Target weight" input={input} step={WEIGHT_STEP} />
       <RowCard>
         {latestKg === null
-          ? <TextFieldRow control={control} name="start" icon={Weight} label="Starting weight" unit={input.unit.label} inputMode="decimal" placeholder="0" />
+          ? <TextFieldRow control={control} name="start" icon={Weight} label="Starting weight" unit={input.unit.label} inputMode="decimal" placeholder={`in ${input.unit.label}`} />
           : <CurrentWeightRow control={control} latestKg={latestKg} />}
       </RowCard>
       <TargetDateCard control={control} />
