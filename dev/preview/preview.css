@@ -138,7 +138,7 @@ div:has(> input[role='switch']) {
 
 div:has(> input[role='switch']) > div:first-child {
   height: 100%;
-  border-radius: 16px;
+  border-radius: 16px !important;
   background: rgb(128 128 128 / 28%) !important;
 }
 

@@ -15,7 +15,6 @@ import { memo } from 'react'
 import { getCategoryIcon } from '@/components/categories/category-icons'
 import { RowCard } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
-import { QuantityText } from '@/components/ui/quantity-text'
 import { GoalPaceCard } from '@/components/weight/goal-pace-card'
 import { listMealBreakdown } from '@/domain/charts/food-chart'
 import { listContextBreakdown } from '@/domain/charts/heart-rate-chart'
@@ -37,7 +36,7 @@ function BreakdownCard<Key extends string>({ rows, color, getIcon }: BreakdownCa
   return (
     <RowCard>
       {rows.map(({ iconKey, title, subtitle, quantity }) => (
-        <ListRow key={title} icon={getIcon(iconKey)} color={color} title={title} titleLineCount={2} subtitle={subtitle} trailing={<QuantityText quantity={quantity} />} />
+        <ListRow key={title} icon={getIcon(iconKey)} color={color} title={title} titleLineCount={2} subtitle={subtitle} quantity={quantity} />
       ))}
     </RowCard>
   )

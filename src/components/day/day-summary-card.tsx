@@ -8,6 +8,7 @@ import { sumKcal, sumVolumeMl } from '@/domain/entries/day-totals'
 import { getWaterTargetMl, isTargetMet } from '@/domain/water/water-target'
 import { useFormatter } from '@/hooks/use-app-context'
 import { useToday } from '@/hooks/use-clock'
+import { useIsLargeText } from '@/hooks/use-is-compact'
 import { useSettings } from '@/hooks/use-settings'
 import { spacing } from '@/theme/metrics'
 import { WaterRing } from './water-ring'
@@ -31,9 +32,8 @@ function describeIntake(day: Day, isToday: boolean, formatter: Formatter): strin
 export function DaySummaryCard({ day }: { day: Day }): ReactElement {
   const formatter = useFormatter()
   const isToday = useToday() === day.localDate
-  const { width, fontScale } = useWindowDimensions()
-  const isStacked = fontScale > 1.3
-  const isNarrow = width < 370 && !isStacked
+  const isStacked = useIsLargeText()
+  const isNarrow = useWindowDimensions().width < 370 && !isStacked
   const totalMl = sumVolumeMl(day)
   const targetMl = getWaterTargetMl(useSettings(), day.localDate)
   const isMet = isTargetMet(totalMl, targetMl)

@@ -7,7 +7,6 @@ import { useRef } from 'react'
 import { View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { ListRow } from '@/components/ui/list-row'
-import { QuantityText } from '@/components/ui/quantity-text'
 import { getTimeOfDay } from '@/domain/time/timestamp'
 import { playHaptic } from '@/hooks/haptics'
 import { runWithErrorToast } from '@/hooks/toast'
@@ -67,7 +66,7 @@ export function EntryRow({ entry }: { entry: TimedEntry }): ReactElement {
         color={color}
         title={title}
         subtitle={subtitle}
-        trailing={<View>{quantity && <QuantityText quantity={quantity} />}</View>}
+        quantity={quantity}
         aria-label={`${summary}, ${subtitle}`}
         accessibilityHint="Opens the entry for editing"
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}

@@ -4,7 +4,6 @@ import ChartLine from 'lucide-react-native/icons/chart-line'
 import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import { RowCard } from '@/components/ui/card'
 import { ListRow } from '@/components/ui/list-row'
-import { QuantityText } from '@/components/ui/quantity-text'
 import { SectionTitle } from '@/components/ui/section-title'
 import { HEART_RATE_CONTEXT_LABELS } from '@/domain/entries/labels'
 import { formatBpm, formatReadingTime } from '@/domain/heart-rate/readings'
@@ -35,7 +34,7 @@ export function RecentReadings(): ReactElement | null {
               color="heartRate"
               title={title}
               subtitle={subtitle}
-              trailing={<QuantityText quantity={quantity} />}
+              quantity={quantity}
               aria-label={`${quantity.text}, ${title}, ${subtitle}`}
               accessibilityHint="Opens the reading for editing"
               onPress={() => router.navigate({ pathname: '/reading', params: { date: reading.localDate, id: reading.id } })}

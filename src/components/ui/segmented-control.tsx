@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import type { SegmentedControlProps } from './segmented-control-props'
 import { View } from 'react-native'
+import { useIsLargeText } from '@/hooks/use-is-compact'
 import { createThemedStyles } from '@/hooks/use-theme'
 import { radius, sizes, spacing } from '@/theme/metrics'
 import { AppText } from './app-text'
@@ -10,8 +11,9 @@ const TRACK_PADDING = 3
 
 export function SegmentedControl<Value extends string>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles()
+  const isLargeText = useIsLargeText()
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, isLargeText && styles.wrapped]}>
       {(Object.keys(options) as Value[]).map(option => (
         <Touchable
           key={option}
@@ -31,7 +33,8 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
 }
 
 const useStyles = createThemedStyles(colors => ({
-  track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: radius.pill, backgroundColor: colors.control },
+  track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: sizes.touchTarget / 2, backgroundColor: colors.control },
+  wrapped: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -13,7 +13,6 @@ import { RowCard } from '@/components/ui/card'
 import { FormRow } from '@/components/ui/form-row'
 import { ListRow } from '@/components/ui/list-row'
 import { DateField } from '@/components/ui/picker-fields'
-import { QuantityText } from '@/components/ui/quantity-text'
 import { SectionTitle } from '@/components/ui/section-title'
 import { FormSheet } from '@/components/ui/sheet'
 import { SwitchRow } from '@/components/ui/switch-row'
@@ -41,7 +40,7 @@ function CurrentWeightRow({ control, latestKg }: { control: GoalControl, latestK
       color="weight"
       title="Current weight"
       subtitle={targetKg === null ? 'Your last weigh-in' : describeTargetDifference(latestKg - targetKg, weightUnit, formatter)}
-      trailing={<QuantityText quantity={formatter.formatWeight(latestKg)} />}
+      quantity={formatter.formatWeight(latestKg)}
     />
   )
 }

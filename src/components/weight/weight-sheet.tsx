@@ -10,7 +10,6 @@ import { AmountField } from '@/components/ui/amount-field'
 import { RowCard } from '@/components/ui/card'
 import { EntryTimeRow } from '@/components/ui/entry-time-row'
 import { ListRow } from '@/components/ui/list-row'
-import { QuantityText } from '@/components/ui/quantity-text'
 import { FormSheet } from '@/components/ui/sheet'
 import { createTimeSelection } from '@/domain/entries/entry-time'
 import { createWeightFormSchema, findOverwrittenWeight, WEIGHT_STEP } from '@/domain/weight/weight-form'
@@ -81,7 +80,7 @@ export function WeightSheet({ localDate, storedEntry }: WeightSheetProps): React
             color="weight"
             title="Last weigh-in"
             subtitle={formatter.formatRelativeDate(previousWeight.localDate)}
-            trailing={<QuantityText quantity={formatter.formatWeight(previousWeight.kg)} />}
+            quantity={formatter.formatWeight(previousWeight.kg)}
           />
         </RowCard>
       )}
