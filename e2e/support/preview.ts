@@ -25,5 +25,5 @@ export function getField(page: Page, label: string) {
 }
 
 export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click()
+  await page.getByRole('tab', { name, exact: true }).click()
 }
