@@ -69,7 +69,7 @@ export default antfu(
     rules: { 'max-lines-per-function': 'off' },
   },
   {
-    files: ['benchmarks/**', 'scripts/**'],
+    files: ['**/benchmarks/**', 'scripts/**'],
     rules: { 'no-console': 'off' },
   },
 )

@@ -30,6 +30,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/flows' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {
