@@ -1,5 +1,6 @@
 import type { Database } from './database'
 import type { ChangePlan, EntryChange } from '@/domain/entries/entry-change'
+import type { History } from '@/domain/entries/entry-tables'
 import { planChange } from '@/domain/entries/entry-change'
 import { entryTablesSchema, groupEntriesByTable } from '@/domain/entries/entry-tables'
 import { EXPECTED_ENTRY_COUNT } from './stored-values'
@@ -19,10 +20,10 @@ export function tryRaiseExpectedEntryCount(database: Database, delta: number): v
   }
 }
 
-/** Validates and stores change atomically. When it throws, the stored entries are unchanged. */
-export function commitChange(database: Database, change: EntryChange): ChangePlan {
+/** Validates and stores change atomically. When it throws, the stored entries are unchanged. history may be a cache of database. */
+export function commitChange(database: Database, change: EntryChange, history: History = database): ChangePlan {
   entryTablesSchema.parse(groupEntriesByTable(change.added ?? []))
-  const plan = planChange(database, change)
+  const plan = planChange(history, change)
   const countDelta = (change.added?.length ?? 0) - (plan.inverse.added?.length ?? 0)
 
   // expectedEntryCount is a lower bound: it falls before a delete and rises after an add.

@@ -131,3 +131,13 @@ describe('with a damaged date', () => {
     expect(services.openKeyValueStore('data-a').getString('damaged/day/2027-01-11/0')).toBe('{"drinkEntries":[{"id"')
   })
 })
+
+it('keeps the identity of the rows that a change does not touch', () => {
+  const { stores } = createStoresWith([tea])
+  const readFirstDrink = () => stores.entries.getState().history.readDay('2027-01-11').drinkEntries[0]
+  const rowBefore = readFirstDrink()
+
+  stores.entries.getState().applyChange({ added: [juice] })
+
+  expect(readFirstDrink()).toBe(rowBefore)
+})

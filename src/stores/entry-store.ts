@@ -36,14 +36,15 @@ export function createEntryStore(database: Database): EntryStore {
 
   const createHistory = (): History => ({ readDay, listDates: database.listDates })
 
-  const store = createStore<EntryState>(set => ({
+  const store = createStore<EntryState>((set, get) => ({
     history: createHistory(),
     lastChange: null,
 
     applyChange(change) {
-      const { tablesByDate, inverse } = commitChange(database, change)
-      for (const localDate of tablesByDate.keys())
-        dayCache.delete(localDate)
+      const { tablesByDate, inverse } = commitChange(database, change, get().history)
+      // Unchanged rows keep their identity, so their list items do not render again.
+      for (const [localDate, tables] of tablesByDate)
+        dayCache.set(localDate, { ...tables, localDate, isDamaged: false })
       set({ history: createHistory(), lastChange: change })
       return inverse
     },

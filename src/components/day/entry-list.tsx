@@ -12,7 +12,7 @@ export function EntryList({ entries }: { entries: TimedEntry[] }): ReactElement 
         {entries.map((entry, index) => (
           <Animated.View key={entry.row.id} entering={FadeInUp} layout={LinearTransition}>
             {index > 0 && <RowSeparator />}
-            <EntryRow entry={entry} />
+            <EntryRow {...entry} />
           </Animated.View>
         ))}
       </LayoutAnimationConfig>

@@ -3,7 +3,7 @@ import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSw
 import type { TimedEntry } from '@/domain/entries/timeline'
 import { router } from 'expo-router'
 import Trash from 'lucide-react-native/icons/trash'
-import { useRef } from 'react'
+import { memo, useRef } from 'react'
 import { View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { ListRow } from '@/components/ui/list-row'
@@ -25,8 +25,8 @@ function DeleteBackground(): ReactElement {
   return <View aria-hidden style={styles.deleteBackground}><Trash size={20} color={colors.textInverse} /></View>
 }
 
-/** A tap edits entry, and a swipe to the left deletes it. */
-export function EntryRow({ entry }: { entry: TimedEntry }): ReactElement {
+/** A tap edits entry, and a swipe to the left deletes it. Memoized, so that logging renders only the new row. */
+export const EntryRow = memo((entry: TimedEntry): ReactElement => {
   const styles = useStyles()
   const formatter = useFormatter()
   const applyUndoableChange = useUndoableChange()
@@ -76,7 +76,7 @@ export function EntryRow({ entry }: { entry: TimedEntry }): ReactElement {
       />
     </Swipeable>
   )
-}
+})
 
 const useStyles = createThemedStyles(colors => ({
   row: { backgroundColor: colors.card },
