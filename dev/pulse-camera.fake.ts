@@ -45,7 +45,7 @@ export function createFakePulseCamera(options: FakePulseCameraOptions = {}): Fak
     let frameIndex = 0
     let isStopped = false
 
-    function stop(): void {
+    function stopCapture(): void {
       if (isStopped)
         return
       isStopped = true
@@ -55,7 +55,7 @@ export function createFakePulseCamera(options: FakePulseCameraOptions = {}): Fak
 
     function deliverFrame(timeS: number): void {
       if (scene === 'error') {
-        stop()
+        stopCapture()
         listener.onError(new Error('cameraScene is error'))
       }
       else if (scene !== 'stalled') {
@@ -73,7 +73,7 @@ export function createFakePulseCamera(options: FakePulseCameraOptions = {}): Fak
     }
 
     return {
-      stop,
+      stop: stopCapture,
       setExposureLocked(isLocked) {
         status.isExposureLocked = isLocked
       },

@@ -1,15 +1,6 @@
 import type { Page } from '@playwright/test'
 import { expect, test } from '@playwright/test'
-import { getButton, getField, getText, openPreview, openTab } from '../support/preview'
-
-async function resumeAt(page: Page, instant: string, timeZone = 'America/New_York') {
-  await page.evaluate(`
-    fakes.system.setAppState('background')
-    fakes.clock.setNow('${instant}')
-    fakes.clock.setTimeZone('${timeZone}')
-    fakes.system.setAppState('active')
-  `)
-}
+import { getButton, getField, getText, openPreview, openTab, resumeAt } from '../support/preview'
 
 async function expectRing(page: Page, text: string) {
   await expect(page.getByRole('img', { name: `Water, ${text}` })).toBeVisible()

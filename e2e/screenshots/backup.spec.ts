@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import type { FakeServices } from '../../dev/create-fake-services'
-import { getButton, getText } from '../support/preview'
+import { getButton, getText, resumeAt } from '../support/preview'
 import { captureScreenState } from '../support/screenshots'
 
 type FakesWindow = typeof window & { fakes: FakeServices }
@@ -10,14 +10,6 @@ const MEMBER_WITH_OTHER_BACKUP = { ...MEMBER, historyDayCount: 3, cloudBackupDay
 
 async function backUp(page: Page) {
   await getButton(page, 'Back up now').click()
-}
-
-async function resumeAt(page: Page, isoInstant: string) {
-  await page.evaluate((now) => {
-    const { clock, system } = (window as FakesWindow).fakes
-    clock.setNow(now)
-    system.setAppState('active')
-  }, isoInstant)
 }
 
 /** Gives the phone a local backup whose entries it lacks. */

@@ -1,4 +1,4 @@
-import { getButton, getField } from '../support/preview'
+import { getButton, getField, openPreview, openTab } from '../support/preview'
 import { captureScreenState } from '../support/screenshots'
 
 const empty = { historyDayCount: 0 }
@@ -40,3 +40,13 @@ captureScreenState('me', { path: '/me', options: typical })
 captureScreenState('me-empty', { path: '/me', options: empty })
 captureScreenState('units', { path: '/units', options: longNames })
 captureScreenState('privacy', { path: '/privacy', options: empty })
+captureScreenState('day-damaged', { path: '/', options: typical, async prepare(page) {
+  await page.evaluate('fakes.openKeyValueStore("data-a").set("day/2026-11-30", "{")')
+  await openTab(page, 'Calendar')
+  await getButton(page, 'Previous month').click({ clickCount: 2, delay: 400 })
+  await getButton(page, /^Monday, November 30/).click()
+} })
+captureScreenState('crash', { path: '/', async prepare(page) {
+  await page.evaluate('localStorage.setItem("data-a:schemaVersion", "2")')
+  await openPreview(page, '/')
+} })

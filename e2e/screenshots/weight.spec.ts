@@ -23,4 +23,3 @@ captureScreenState('weight-goal-reached', {
     await getButton(page, /Goal reached/).click()
   },
 })
-captureScreenState('weight-card', { path: '/', options: HISTORY, prepare: page => getButton(page, /to your goal/).scrollIntoViewIfNeeded() })

@@ -27,3 +27,13 @@ export function getField(page: Page, label: string) {
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click()
 }
+
+/** Sends the app to the background, moves the fake clock, and resumes the app. */
+export async function resumeAt(page: Page, instant: string, timeZone = 'America/New_York') {
+  await page.evaluate(`
+    fakes.system.setAppState('background')
+    fakes.clock.setNow('${instant}')
+    fakes.clock.setTimeZone('${timeZone}')
+    fakes.system.setAppState('active')
+  `)
+}

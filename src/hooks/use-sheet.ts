@@ -19,7 +19,7 @@ type SheetWrite = () => void | boolean | Promise<void | boolean>
 
 export interface SheetControls {
   /** Runs write and closes the sheet. It ignores calls while one is running or after one has succeeded. */
-  commit: (write: SheetWrite) => Promise<void>
+  commitWrite: (write: SheetWrite) => Promise<void>
   /** Set after write has thrown. */
   saveError: string | null
 }
@@ -46,7 +46,7 @@ export function useSheet(hasUnsavedInput: boolean): SheetControls {
       navigation.dispatch(data.action)
   })
 
-  async function commit(write: SheetWrite): Promise<void> {
+  async function commitWrite(write: SheetWrite): Promise<void> {
     if (phase.current !== 'editing')
       return
     phase.current = 'saving'
@@ -59,5 +59,5 @@ export function useSheet(hasUnsavedInput: boolean): SheetControls {
       navigation.goBack()
   }
 
-  return { commit, saveError }
+  return { commitWrite, saveError }
 }

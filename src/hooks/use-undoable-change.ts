@@ -5,7 +5,7 @@ import { useStores } from './use-app-context'
 
 /**
  * Returns the function that stores a change and shows message with an Undo button.
- * That function throws when the write fails: call it inside a sheet's commit or runWithErrorToast.
+ * That function throws when the write fails: call it inside a sheet's commitWrite or runWithErrorToast.
  */
 export function useUndoableChange(presentToast: ToastPresenter = showToast): (change: EntryChange, message: string) => void {
   const { entries } = useStores()

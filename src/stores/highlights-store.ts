@@ -31,7 +31,7 @@ interface Dependencies {
 }
 
 export function createHighlightsStore({ database, clock, entries, settings }: Dependencies): HighlightsStore {
-  const store = createStore<HighlightsState>(() => ({ latestWeight: undefined, recentReadings: undefined, streakBeforeToday: undefined, refresh }))
+  const store = createStore<HighlightsState>(() => ({ latestWeight: undefined, recentReadings: undefined, streakBeforeToday: undefined, refresh: refreshAll }))
 
   /** Returns a function that runs search and publishes its result, unless a newer search has started meanwhile. */
   function createRefresher(search: () => Promise<Partial<Highlights>>): () => Promise<void> {
@@ -51,13 +51,13 @@ export function createHighlightsStore({ database, clock, entries, settings }: De
     streakBeforeToday: await countStreakBeforeToday(database, settings.getState().settings, clock.getState().today),
   }))
 
-  async function refresh(): Promise<void> {
+  async function refreshAll(): Promise<void> {
     await Promise.all([refreshWeight(), refreshReadings(), refreshStreak()])
   }
 
   entries.subscribe(({ lastChange }) => {
     if (lastChange === null) {
-      void refresh()
+      void refreshAll()
       return
     }
     const changedEntries = [...lastChange.removed ?? [], ...lastChange.added ?? []]

@@ -23,7 +23,7 @@ export interface RestoreActions {
 }
 
 export function createRestoreActions({ set, updateDestination, runExclusively, context, services, database }: BackupRuntime): RestoreActions {
-  async function restore(loadFile: () => Promise<BackupFile>, location: BackupLocation | null, confirm: ConfirmRestore): Promise<boolean> {
+  async function runRestore(loadFile: () => Promise<BackupFile>, location: BackupLocation | null, confirm: ConfirmRestore): Promise<boolean> {
     set({ isRestoring: true })
     try {
       // Recording starts before the queue and the download, so that everything logged from now on is kept.
@@ -48,11 +48,11 @@ export function createRestoreActions({ set, updateDestination, runExclusively, c
       return listBackups(context, destinationId, entries)
     },
 
-    restoreBackup: (location, confirm) => restore(() => loadStoredFile(context, location), location, confirm),
+    restoreBackup: (location, confirm) => runRestore(() => loadStoredFile(context, location), location, confirm),
 
     async importFile(confirm) {
       const pickedFile = await services.fileTransfer.pickFile()
-      return pickedFile !== null && restore(() => loadPickedFile(pickedFile), null, confirm)
+      return pickedFile !== null && runRestore(() => loadPickedFile(pickedFile), null, confirm)
     },
 
     async readTables() {

@@ -60,7 +60,7 @@ function listKeysInAnyCopy({ phones, cloudStore }: Model) {
   return [...phones.flatMap(phone => listKeys(phone.entries)), ...texts.flatMap(text => listFileKeys(text) ?? [])]
 }
 
-async function restore(model: Model, phone: TestPhone, location: BackupLocation) {
+async function runRestore(model: Model, phone: TestPhone, location: BackupLocation) {
   const fileKeys = listFileKeys(getFiles(phone, location.destinationId).get(location.fileName)) ?? []
   const localKeys = BACKUP_FILE_NAMES.map(name => listFileKeys(getFiles(phone, 'local').get(name))).find(keys => keys !== null) ?? []
   const droppedKeys = subtractKeys(listKeys(phone.entries), fileKeys)
@@ -96,9 +96,9 @@ const USER_STEPS: Record<string, Step> = {
   backUp: (_model, phone) => phone.backUp(),
   replaceCloudBackup: (model, phone) => replaceBackup(model, phone, 'cloud'),
   replaceLocalBackup: (model, phone) => replaceBackup(model, phone, 'local'),
-  restore: (model, phone, value) => restore(model, phone, selectItem(RESTORE_LOCATIONS, value)),
-  restoreLatest: (model, phone) => restore(model, phone, { destinationId: 'cloud', fileName: LATEST_FILE_NAME }),
-  undoRestore: (model, phone) => phone.backup.lastRestore && restore(model, phone, { destinationId: 'local', fileName: phone.backup.lastRestore.preRestoreFileName }),
+  restore: (model, phone, value) => runRestore(model, phone, selectItem(RESTORE_LOCATIONS, value)),
+  restoreLatest: (model, phone) => runRestore(model, phone, { destinationId: 'cloud', fileName: LATEST_FILE_NAME }),
+  undoRestore: (model, phone) => phone.backup.lastRestore && runRestore(model, phone, { destinationId: 'local', fileName: phone.backup.lastRestore.preRestoreFileName }),
   async launchNextDay(model, phone) {
     model.epochMs += millisecondsInDay
     await phone.launchNextDay()

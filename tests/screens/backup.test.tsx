@@ -143,3 +143,17 @@ describe('first launch', () => {
     expect(readStoredEntries(services)).toEqual(entries)
   })
 })
+
+it('restores the daily copy from the welcome screen after the stored data is lost', async () => {
+  const drink = createDrink()
+  const services = createScreenServices()
+  storeEntries(services, [drink])
+  await launchApp(services)
+  screen.unmount()
+  services.openKeyValueStore('data-a').clearAll()
+  await launchApp(services)
+
+  await pressButton('Restore')
+
+  expect(screen.getByRole('img', { name: 'Water, 250 of 2,000 ml' })).toBeOnTheScreen()
+})

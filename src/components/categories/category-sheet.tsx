@@ -60,7 +60,7 @@ export function CategorySheet<Row extends Category, Amount>({ config, id }: Cate
     defaultValues: { name: storedCategory?.name ?? '', icon: (storedCategory ?? getCategoryLabel(kind, [], null)).icon, amount: config.toAmountText(prefilledAmount) },
   })
   const [typedName, icon] = useWatch({ control, name: ['name', 'icon'] })
-  const { commit, saveError } = useSheet(useFormState({ control }).isDirty)
+  const { commitWrite, saveError } = useSheet(useFormState({ control }).isDirty)
 
   function applySuggestion(suggestion: CategorySuggestion): void {
     setPrefilledAmount(suggestion.amount)
@@ -92,8 +92,8 @@ export function CategorySheet<Row extends Category, Amount>({ config, id }: Cate
     <FormSheet
       title={`${storedCategory ? 'Edit' : 'New'} ${kind} category`}
       saveError={saveError}
-      onSave={handleSubmit(values => commit(() => saveCategory(values)))}
-      onDelete={storedCategory && (() => commit(() => deleteCategory(storedCategory)))}
+      onSave={handleSubmit(values => commitWrite(() => saveCategory(values)))}
+      onDelete={storedCategory && (() => commitWrite(() => deleteCategory(storedCategory)))}
     >
       {isGated && <Banner icon={Sparkles} color="water" title="This one needs membership" message={`${FREE_CATEGORY_LIMIT} ${kind} categories are free. Members can have as many as they like.`} />}
       {suggestions.length > 0 && <SuggestionChips kind={kind} suggestions={suggestions} typedName={typedName} onSelect={applySuggestion} />}

@@ -24,7 +24,7 @@ export function ReadingSheet({ storedReading }: { storedReading: HeartRateReadin
     defaultValues: { context: storedReading.context, time: createTimeSelection(storedReading) },
   })
   const { field: contextField } = useController({ control, name: 'context' })
-  const { commit, saveError } = useSheet(useFormState({ control }).isDirty)
+  const { commitWrite, saveError } = useSheet(useFormState({ control }).isDirty)
   const removed = [{ table: 'heartRateReadings' as const, row: storedReading }]
 
   function saveReading({ context, time }: ReadingValues): void {
@@ -36,8 +36,8 @@ export function ReadingSheet({ storedReading }: { storedReading: HeartRateReadin
     <FormSheet
       title="Edit reading"
       saveError={saveError}
-      onSave={handleSubmit(values => commit(() => saveReading(values)))}
-      onDelete={() => commit(() => applyUndoableChange({ removed }, 'Reading deleted'))}
+      onSave={handleSubmit(values => commitWrite(() => saveReading(values)))}
+      onDelete={() => commitWrite(() => applyUndoableChange({ removed }, 'Reading deleted'))}
     >
       <ReadingSummary heartRate={storedReading} />
       <ContextPicker value={contextField.value} onChange={contextField.onChange} />

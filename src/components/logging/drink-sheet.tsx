@@ -62,7 +62,7 @@ export function DrinkSheet({ storedDrink, localDate, categoryId, presetMl, isAmo
   })
   const { isDirty, dirtyFields } = useFormState({ control })
   const isAmountChanged = dirtyFields.volumeMl === true
-  const { commit, saveError } = useSheet(isDirty)
+  const { commitWrite, saveError } = useSheet(isDirty)
   const removed = storedDrink ? [{ table: 'drinkEntries' as const, row: storedDrink }] : []
 
   function selectOption(option: DrinkOption): void {
@@ -83,8 +83,8 @@ export function DrinkSheet({ storedDrink, localDate, categoryId, presetMl, isAmo
     <FormSheet
       title={storedDrink ? 'Edit drink' : 'Add drink'}
       saveError={saveError}
-      onSave={handleSubmit(values => commit(() => saveDrink(values)))}
-      onDelete={storedDrink && (() => commit(() => applyUndoableChange({ removed }, 'Drink deleted')))}
+      onSave={handleSubmit(values => commitWrite(() => saveDrink(values)))}
+      onDelete={storedDrink && (() => commitWrite(() => applyUndoableChange({ removed }, 'Drink deleted')))}
     >
       <OptionGrid options={options} selected={selected} onSelect={selectOption} />
       <AmountField control={control} name="volumeMl" label="Amount" input={amountInput} autoFocus={isAmountFocused} {...DRINK_STEPS[volumeUnit]} />

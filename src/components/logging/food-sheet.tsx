@@ -48,7 +48,7 @@ export function FoodSheet({ localDate, isAmountFocused, ...preset }: FoodSheetPr
   const { isDirty, dirtyFields } = useFormState({ control })
   const isKcalChanged = dirtyFields.kcal === true
   const hasTypedText = [dirtyFields.portion, dirtyFields.kcal, dirtyFields.note].includes(true)
-  const { commit, saveError } = useSheet(isDirty)
+  const { commitWrite, saveError } = useSheet(isDirty)
   const removed = storedFood ? [{ table: 'foodEntries' as const, row: storedFood }] : []
 
   function selectOption(option: FoodOption): void {
@@ -77,11 +77,11 @@ export function FoodSheet({ localDate, isAmountFocused, ...preset }: FoodSheetPr
     <FormSheet
       title={storedFood ? 'Edit food' : 'Add food'}
       saveError={saveError}
-      onSave={handleSubmit(values => commit(() => saveFood(values)))}
-      onDelete={storedFood && (() => commit(() => applyUndoableChange({ removed }, 'Food deleted')))}
+      onSave={handleSubmit(values => commitWrite(() => saveFood(values)))}
+      onDelete={storedFood && (() => commitWrite(() => applyUndoableChange({ removed }, 'Food deleted')))}
     >
       <SegmentedControl label="Meal" options={MEAL_LABELS} value={meal} onChange={setMeal} />
-      {!storedFood && <RepeatMealCard meal={meal} localDate={localDate ?? today} onRepeat={foods => handleSubmit(({ time }) => commit(() => repeatMeal(foods, time)))()} />}
+      {!storedFood && <RepeatMealCard meal={meal} localDate={localDate ?? today} onRepeat={foods => handleSubmit(({ time }) => commitWrite(() => repeatMeal(foods, time)))()} />}
       <OptionGrid options={options} selected={selected} onSelect={selectOption} />
       <FoodFieldsCard control={control} isAmountFocused={isAmountFocused} />
     </FormSheet>

@@ -14,7 +14,7 @@ import { useSheet } from '@/hooks/use-sheet'
 export function NewMemberSheet({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigation()
   const { settings, backup } = useStores()
-  const { commit, saveError } = useSheet(false)
+  const { commitWrite, saveError } = useSheet(false)
   const { cloudStore } = useServices()
   const { autoBackup } = useSettings()
   // Fixed at opening, so that accepting the offer does not change the closing sheet.
@@ -34,7 +34,7 @@ export function NewMemberSheet({ children }: { children: ReactNode }): ReactElem
       footer={(
         <>
           <FieldError>{saveError}</FieldError>
-          <Button label="Turn on automatic backup" onPress={() => commit(enableAutoBackup)} />
+          <Button label="Turn on automatic backup" onPress={() => commitWrite(enableAutoBackup)} />
           <Button label="Not now" variant="plain" onPress={() => navigation.goBack()} />
         </>
       )}

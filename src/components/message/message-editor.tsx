@@ -27,11 +27,11 @@ export function MessageEditor({ day }: { day: Day }): ReactElement {
 
   const { control, handleSubmit } = useForm({ resolver: zodResolver(messageFormSchema), defaultValues: { text: storedText ?? '' }, mode: 'onChange' })
   const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name: 'text' })
-  const { commit, saveError } = useSheet(fieldState.isDirty)
+  const { commitWrite, saveError } = useSheet(fieldState.isDirty)
   const characterCount = countCodePoints(value.trim())
 
   function saveText(text: string | null): Promise<void> {
-    return commit(() => {
+    return commitWrite(() => {
       const change = createMessageChange(day, text, clock.getState().readNow().timestamp)
       if (change)
         applyUndoableChange(change, text === null ? 'Message deleted' : 'Message saved')

@@ -74,10 +74,10 @@ export function WeightGoalSheet({ latestKg }: { latestKg: number | null }): Reac
     resolver: zodResolver(createWeightGoalFormSchema(formContext, readNow)),
     defaultValues: createWeightGoalFields(formContext),
   })
-  const { commit, saveError } = useSheet(useFormState({ control }).isDirty)
+  const { commitWrite, saveError } = useSheet(useFormState({ control }).isDirty)
 
   function replaceGoal(goal: WeightGoal | null, message: string): Promise<void> {
-    return commit(() => {
+    return commitWrite(() => {
       weightGoal.getState().save(goal)
       showUndoToast(message, () => weightGoal.getState().save(storedGoal))
     })

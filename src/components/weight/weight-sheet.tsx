@@ -41,7 +41,7 @@ export function WeightSheet({ localDate, storedEntry }: WeightSheetProps): React
     resolver: zodResolver(createWeightFormSchema(input, readNow, storedEntry)),
     defaultValues: { weight: initialWeight ? input.toText(initialWeight.kg) : '', time: createTimeSelection(storedEntry, localDate) },
   })
-  const { commit, saveError } = useSheet(useFormState({ control }).isDirty)
+  const { commitWrite, saveError } = useSheet(useFormState({ control }).isDirty)
   const removed = storedEntry && [{ table: 'weightEntries' as const, row: storedEntry }]
 
   function confirmOverwrite(overwritten: WeightEntry, row: WeightEntry): Promise<boolean> {
@@ -66,8 +66,8 @@ export function WeightSheet({ localDate, storedEntry }: WeightSheetProps): React
     <FormSheet
       title={storedEntry ? 'Edit weight' : 'Add weight'}
       saveError={saveError}
-      onSave={handleSubmit(values => commit(() => saveWeight(values)))}
-      onDelete={removed && (() => commit(() => applyUndoableChange({ removed }, 'Weight deleted')))}
+      onSave={handleSubmit(values => commitWrite(() => saveWeight(values)))}
+      onDelete={removed && (() => commitWrite(() => applyUndoableChange({ removed }, 'Weight deleted')))}
     >
       <AmountField control={control} name="weight" label="Weight" input={input} step={WEIGHT_STEP} autoFocus={!initialWeight} />
       <RowCard>

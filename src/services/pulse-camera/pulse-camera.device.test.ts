@@ -14,7 +14,7 @@ function flushPromises() {
   return new Promise(resolve => setImmediate(resolve))
 }
 
-/** A stand-in for VisionCamera that records its calls. On Android the camera opens only with emit('started'). */
+/** A stand-in for VisionCamera that records its calls. On Android the camera opens only with emitEvent('started'). */
 function createFixture(platform: 'ios' | 'android' = 'ios') {
   const calls: string[] = []
   const recordCall = (name: string) => jest.fn(async (_?: unknown) => void calls.push(name))
@@ -61,12 +61,12 @@ function createFixture(platform: 'ios' | 'android' = 'ios') {
     return capture
   }
 
-  async function emit(event: 'started' | 'error' | 'interruption' | 'frame', argument?: Error | string | Frame) {
+  async function emitEvent(event: 'started' | 'error' | 'interruption' | 'frame', argument?: Error | string | Frame) {
     listeners.get(event)?.(argument)
     await flushPromises()
   }
 
-  return { camera, calls, controller, device, listener, startCapture, emit }
+  return { camera, calls, controller, device, listener, startCapture, emitEvent }
 }
 
 describe('getAccess', () => {
@@ -97,21 +97,21 @@ describe('start and stop', () => {
   })
 
   it('turns the torch on only when the Android camera has opened', async () => {
-    const { calls, startCapture, emit } = createFixture('android')
+    const { calls, startCapture, emitEvent } = createFixture('android')
     await startCapture()
     expect(calls).toEqual(['start'])
 
-    await emit('started')
+    await emitEvent('started')
 
     expect(calls).toEqual(['start', 'torch on'])
   })
 
   it('stops the session when stopped before the Android camera opens', async () => {
-    const { calls, startCapture, emit } = createFixture('android')
+    const { calls, startCapture, emitEvent } = createFixture('android')
     const capture = await startCapture()
 
     capture.stop()
-    await emit('started')
+    await emitEvent('started')
 
     expect(calls).toEqual(['start', 'resetFocus', 'torch off', 'stop'])
   })
@@ -148,10 +148,10 @@ describe('start and stop', () => {
 
 describe('failure', () => {
   it.each([['error', new Error('camera disconnected')], ['interruption', 'unknown']] as const)('reports a session %s and stops', async (event, argument) => {
-    const { calls, listener, startCapture, emit } = createFixture()
+    const { calls, listener, startCapture, emitEvent } = createFixture()
     await startCapture()
 
-    await emit(event, argument)
+    await emitEvent(event, argument)
 
     expect([listener.onError.mock.calls.length, calls.slice(-2)]).toEqual([1, ['torch off', 'stop']])
   })
@@ -168,33 +168,33 @@ describe('failure', () => {
 
 describe('frames', () => {
   it('delivers the color of a frame and disposes it', async () => {
-    const { listener, startCapture, emit } = createFixture()
+    const { listener, startCapture, emitEvent } = createFixture()
     const frame = createFrame('ios', { timestamp: 2 })
     await startCapture()
 
-    await emit('frame', frame)
+    await emitEvent('frame', frame)
 
     expect(listener.onSample).toHaveBeenCalledWith({ timestampMs: 2000, red: 200, green: 40, blue: 10 })
     expect(frame.dispose).toHaveBeenCalledTimes(1)
   })
 
   it('reports an unreadable frame and disposes it', async () => {
-    const { listener, startCapture, emit } = createFixture()
+    const { listener, startCapture, emitEvent } = createFixture()
     const frame = { ...createFrame('ios'), pixelFormat: 'unknown' as const }
     await startCapture()
 
-    await emit('frame', frame)
+    await emitEvent('frame', frame)
 
     expect(listener.onError).toHaveBeenCalledTimes(1)
     expect(frame.dispose).toHaveBeenCalledTimes(1)
   })
 
   it('delivers no frame after stop', async () => {
-    const { listener, startCapture, emit } = createFixture()
+    const { listener, startCapture, emitEvent } = createFixture()
     const capture = await startCapture()
 
     capture.stop()
-    await emit('frame', createFrame('ios'))
+    await emitEvent('frame', createFrame('ios'))
 
     expect(listener.onSample).not.toHaveBeenCalled()
   })
@@ -211,9 +211,9 @@ describe('setExposureLocked', () => {
   })
 
   it('locks by metering the center on Android', async () => {
-    const { controller, startCapture, emit } = createFixture('android')
+    const { controller, startCapture, emitEvent } = createFixture('android')
     const capture = await startCapture()
-    await emit('started')
+    await emitEvent('started')
 
     capture.setExposureLocked(true)
 
@@ -221,14 +221,14 @@ describe('setExposureLocked', () => {
   })
 
   it('keeps capturing when a lock throws', async () => {
-    const { controller, listener, startCapture, emit } = createFixture()
+    const { controller, listener, startCapture, emitEvent } = createFixture()
     controller.lockCurrentExposure.mockImplementation(() => {
       throw new Error('not supported')
     })
     const capture = await startCapture()
 
     capture.setExposureLocked(true)
-    await emit('frame', createFrame('ios'))
+    await emitEvent('frame', createFrame('ios'))
 
     expect([listener.onSample.mock.calls.length, listener.onError.mock.calls.length]).toEqual([1, 0])
   })

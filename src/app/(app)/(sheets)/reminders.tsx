@@ -24,11 +24,11 @@ export default function RemindersRoute(): ReactElement {
   const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(reminderConfigSchema), defaultValues: config, mode: 'onChange' })
   const { isDirty, isSubmitted, errors } = useFormState({ control })
   const isAnyEnabled = useWatch({ control, compute: hasEnabledReminder })
-  const { commit, saveError } = useSheet(isDirty)
+  const { commitWrite, saveError } = useSheet(isDirty)
   const validationError = isSubmitted && errors.endTime ? INVALID_TIMES_MESSAGE : null
 
   function saveForm(values: ReminderConfig): Promise<void> {
-    return commit(async () => {
+    return commitWrite(async () => {
       await saveConfig(values)
       // The values are stored even when scheduling fails and the sheet stays open.
       reset(values)

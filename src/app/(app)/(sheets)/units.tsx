@@ -9,10 +9,10 @@ import { useUnitsForm } from '@/hooks/use-units-form'
 export default function UnitsRoute(): ReactElement {
   const { settings } = useStores()
   const form = useUnitsForm()
-  const { commit, saveError } = useSheet(form.isChanged)
+  const { commitWrite, saveError } = useSheet(form.isChanged)
 
   return (
-    <FormSheet title="Units and target" saveError={saveError} onSave={() => form.submit(values => commit(() => settings.getState().saveUnitsAndTarget(values)))}>
+    <FormSheet title="Units and target" saveError={saveError} onSave={() => form.submit(values => commitWrite(() => settings.getState().saveUnitsAndTarget(values)))}>
       <UnitsFields form={form} />
       <AppText variant="caption" color="textSecondary" isCentered>A new target applies from today. Past days keep theirs.</AppText>
     </FormSheet>
