@@ -23,6 +23,8 @@ function describeRemainder(remainingMl: number, isToday: boolean, formatter: For
 
 function describeIntake(day: Day, isToday: boolean, formatter: Formatter): string {
   const kcal = sumKcal(day)
+  if (day.isDamaged)
+    return 'Couldn’t be read'
   if (day.drinkEntries.length === 0 && kcal === 0)
     return isToday ? 'Start with a glass' : 'No drinks logged'
   return [formatter.formatCount(day.drinkEntries.length, 'drink'), kcal > 0 && formatter.formatKcal(kcal).text].filter(Boolean).join(' · ')

@@ -17,7 +17,7 @@ export function TodayEyebrow({ day }: { day: Day }): ReactElement {
     <AppText variant="label" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
       {formatter.formatDate(day.localDate, 'long')}
       {streakDayCount > 0 && ' · '}
-      {streakDayCount > 0 && <AppText variant="label" color="water">{`${formatter.formatNumber(streakDayCount)}-day streak`}</AppText>}
+      {streakDayCount > 0 && <AppText variant="label" color="water" isNested>{`${formatter.formatNumber(streakDayCount)}-day streak`}</AppText>}
     </AppText>
   )
 }

@@ -12,14 +12,20 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean
   /** Gives every digit the same width, for numbers that change. */
   isTabular?: boolean
+  /** Set it on text inside another AppText, whose line height then applies. */
+  isNested?: boolean
 }
 
-export function AppText({ variant = 'body', color = 'text', isCentered, isTabular, style, ...textProps }: AppTextProps): ReactElement {
+export function AppText({ variant = 'body', color = 'text', isCentered, isTabular, isNested, style, ...textProps }: AppTextProps): ReactElement {
   const colors = useColors()
+  const { lineHeight, ...font } = typography[variant]
+  // iOS cannot shrink a fixed lineHeight, so a frame that rounding leaves slightly shorter would shrink the font to 4 pt.
+  const lineStyle = textProps.adjustsFontSizeToFit ? { minHeight: lineHeight } : { lineHeight }
+
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[typography[variant], { color: colors[color] }, isCentered && styles.centered, isTabular && styles.tabular, style]}
+      style={[font, !isNested && lineStyle, { color: colors[color] }, isCentered && styles.centered, isTabular && styles.tabular, style]}
       {...textProps}
     />
   )

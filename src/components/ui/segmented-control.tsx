@@ -23,7 +23,7 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.selected]}
         >
-          <AppText variant={option === value ? 'labelStrong' : 'label'} color={option === value ? 'text' : 'textSecondary'} numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant={option === value ? 'labelStrong' : 'label'} color={option === value ? 'text' : 'textSecondary'} numberOfLines={1}>
             {options[option]}
           </AppText>
         </Touchable>
