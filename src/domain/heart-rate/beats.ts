@@ -1,8 +1,8 @@
 import type { Peak } from './peaks'
 import type { Signal } from './signal'
+import { calculateDifferences } from '@/domain/numbers/statistics'
 import { calculateProminence, findPeaks } from './peaks'
 import { SAMPLE_RATE_HZ } from './signal'
-import { calculateDifferences } from './statistics'
 
 export const MIN_BEAT_DISTANCE_S = 0.33
 const NEIGHBORHOOD_PERIODS = 0.65

@@ -1,11 +1,11 @@
 import type { ColorSample, PulseChannel } from './color-sample'
 import type { HeartRateReading } from '@/domain/entries/entry-schemas'
 import { BPM_RANGE } from '@/domain/entries/entry-schemas'
+import { calculateMean, calculateQuantile, calculateStandardDeviation, calculateSum } from '@/domain/numbers/statistics'
 import { findBeatIntervalsS } from './beats'
 import { extractPulseSignal } from './filters'
 import { findPeriod, findRepetitions, isIntervalConfirmed, MAX_PERIOD_S } from './periodicity'
 import { splitAtGaps, takeFinalSeconds } from './signal'
-import { calculateMean, calculateQuantile, calculateStandardDeviation, calculateSum } from './statistics'
 
 const ANALYSIS_DURATION_S = 15
 const MIN_COVERAGE_RATIO = 0.6

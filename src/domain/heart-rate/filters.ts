@@ -1,9 +1,9 @@
 import type { ColorSample, PulseChannel } from './color-sample'
 import type { Signal } from './signal'
 import { clamp } from '@/domain/numbers/arithmetic'
+import { calculateDifferences, calculateQuantile, calculateRunningTotals } from '@/domain/numbers/statistics'
 import { createButterworth, runBiquad } from './butterworth'
 import { resampleChannel, SAMPLE_RATE_HZ } from './signal'
-import { calculateDifferences, calculateQuantile, calculateRunningTotals } from './statistics'
 
 const STEP_QUANTILE = 0.9
 const MAX_STEP_RATIO = 2.5
