@@ -20,7 +20,7 @@ const optionsSchema = z.object({
   billingOutcome: outcomeSchema.default('success'),
   billingDelayMs: z.coerce.number<number>().default(3000),
   now: timestampSchema.optional(),
-  platform: z.enum(['ios', 'android']).default('ios'),
+  operatingSystem: z.enum(['ios', 'android']).default('ios'),
 })
 
 export type FakeBillingOptions = z.input<typeof optionsSchema>
@@ -61,7 +61,7 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
   }
 
   return {
-    storefront: state.platform === 'ios' ? 'appStore' : 'googlePlay',
+    storefront: state.operatingSystem === 'ios' ? 'appStore' : 'googlePlay',
 
     async getPlans() {
       await simulateNetwork()

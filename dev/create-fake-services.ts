@@ -21,7 +21,7 @@ import { createFakeSystem } from './system.fake'
 
 /** Each fake parses its own keys, so the same object comes from a test or from the preview's query string. */
 export type FakeOptions = FakeBillingOptions & FakeClockOptions & FakeCloudStoreOptions & FakeFileTransferOptions
-  & FakeNotifierOptions & FakePulseCameraOptions & SampleDataOptions & { platform?: 'ios' | 'android' }
+  & FakeNotifierOptions & FakePulseCameraOptions & SampleDataOptions & { operatingSystem?: 'ios' | 'android' }
 
 export interface FakeServices extends Services {
   billing: FakeBilling
@@ -40,7 +40,7 @@ export function createFakeServices(options: FakeOptions = {}): FakeServices {
   const services: FakeServices = {
     billing: createFakeBilling(options),
     clock: createFakeClock(options),
-    cloudStore: options.platform === 'android' ? null : createFakeCloudStore(options),
+    cloudStore: options.operatingSystem === 'android' ? null : createFakeCloudStore(options),
     createId: createSequentialId,
     DateTimePicker: ({ renderButton }) => renderButton(() => {}),
     fileTransfer: createFakeFileTransfer(options),

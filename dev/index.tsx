@@ -10,7 +10,7 @@ import { createFakeServices } from './create-fake-services'
 
 // A development build keeps the phone's clock, dialogs and pickers, and stores its data apart from the real app's.
 const services = {
-  ...createFakeServices({ platform: Platform.OS === 'android' ? 'android' : 'ios' }),
+  ...createFakeServices({ operatingSystem: Platform.OS === 'android' ? 'android' : 'ios' }),
   clock: createDeviceClock(),
   createId: randomUUID,
   DateTimePicker: DeviceDateTimePicker,

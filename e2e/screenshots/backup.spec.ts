@@ -39,7 +39,7 @@ captureScreenState('backup-done', { path: '/backup', options: MEMBER, prepare: b
 captureScreenState('backup-signed-out', { path: '/backup', options: { ...MEMBER, cloudState: 'signedOut' } })
 captureScreenState('backup-paused', { path: '/backup', options: MEMBER_WITH_OTHER_BACKUP, prepare: backUp })
 captureScreenState('backup-newer-schema', { path: '/backup', options: { ...MEMBER_WITH_OTHER_BACKUP, cloudBackupFault: 'newerSchema' }, prepare: backUp })
-captureScreenState('backup-android', { path: '/backup', options: { historyDayCount: 90, platform: 'android' } })
+captureScreenState('backup-android', { path: '/backup', options: { historyDayCount: 90, operatingSystem: 'android' } })
 
 for (const cloudState of ['slow', 'waiting', 'offline', 'full', 'notDownloaded', 'failed'])
   captureScreenState(`backup-${cloudState}`, { path: '/backup', options: { ...MEMBER, cloudState }, prepare: backUp })

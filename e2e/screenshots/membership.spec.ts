@@ -11,7 +11,7 @@ function pressSubscribe(page: Page) {
 
 captureScreenState('membership', { path, options })
 captureScreenState('membership-gate', { path, options: { ...options, gate: 'categories' } })
-captureScreenState('membership-android', { path, options: { ...options, platform: 'android', gate: 'chartRanges' } })
+captureScreenState('membership-android', { path, options: { ...options, operatingSystem: 'android', gate: 'chartRanges' } })
 captureScreenState('membership-loading', { path, options: { ...options, billingOutcome: 'delayed', billingDelayMs: 600_000 } })
 captureScreenState('membership-unreachable', { path, options: { ...options, billingOutcome: 'offline' } })
 captureScreenState('membership-pending', { path, options: { ...options, billingOutcome: 'pending' }, prepare: pressSubscribe })

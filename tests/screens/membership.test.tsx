@@ -96,7 +96,7 @@ it('links to the terms, the subscription settings and the privacy page', async (
 })
 
 it('never mentions iCloud on Android', async () => {
-  await openSheet({ platform: 'android' }, '/membership?gate=cloudBackup')
+  await openSheet({ operatingSystem: 'android' }, '/membership?gate=cloudBackup')
   expect(screen.queryByText(/iCloud/)).toBeNull()
 
   await pressButton(SUBSCRIBE_YEARLY)
@@ -104,7 +104,7 @@ it('never mentions iCloud on Android', async () => {
 })
 
 it('hides the estimated expiry on Android', async () => {
-  await openSheet({ platform: 'android', membership: 'active' })
+  await openSheet({ operatingSystem: 'android', membership: 'active' })
 
   expect(screen.getByText('Yearly · Active')).toBeOnTheScreen()
 })

@@ -13,7 +13,7 @@ function TextDateTimePicker({ mode, value, accessibilityLabel, onChange }: DateT
 }
 
 export function createScreenServices(options: FakeOptions = {}): FakeServices {
-  return { ...createTestServices({ platform: Platform.OS === 'android' ? 'android' : 'ios', ...options }), DateTimePicker: TextDateTimePicker }
+  return { ...createTestServices({ operatingSystem: Platform.OS === 'android' ? 'android' : 'ios', ...options }), DateTimePicker: TextDateTimePicker }
 }
 
 export async function advanceTime(durationMs = 50) {
