@@ -7,6 +7,4 @@ import { createContext } from 'react'
 export const ServicesContext = createContext<Services | null>(null)
 export const StoresContext = createContext<Stores | null>(null)
 export const FormatterContext = createContext<Formatter | null>(null)
-
-/** null outside AppProviders, where the system's scheme applies. */
-export const ColorSchemeContext = createContext<ColorScheme | null>(null)
+export const ColorSchemeContext = createContext<ColorScheme>('light')

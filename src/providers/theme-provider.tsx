@@ -4,9 +4,9 @@ import type { System } from '@/services/system/system'
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
-import { useColorScheme } from 'react-native'
 import { COLORS } from '@/theme/colors'
 import { ColorSchemeContext } from './contexts'
+import { useSystemScheme } from './use-system-scheme'
 
 interface ThemeProviderProps {
   appearance: Settings['appearance']
@@ -15,7 +15,7 @@ interface ThemeProviderProps {
 }
 
 export function ThemeProvider({ appearance, system, children }: ThemeProviderProps): ReactElement {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const systemScheme = useSystemScheme()
   const scheme = appearance === 'system' ? systemScheme : appearance
   const { background, text, border } = COLORS[scheme]
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme

@@ -7,11 +7,12 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { StatusMessage } from '@/components/ui/status-message'
 import { createThemedStyles } from '@/hooks/use-theme'
+import { ColorSchemeContext } from '@/providers/contexts'
+import { useSystemScheme } from '@/providers/use-system-scheme'
 import { NewerStorageError } from '@/storage/database'
 import { spacing } from '@/theme/metrics'
 
-/** Renders outside AppProviders, and touches no storage. Retry rebuilds the stores from what is stored. */
-export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+function CrashMessage({ error, retry }: ErrorBoundaryProps): ReactElement {
   const styles = useStyles()
   const text = error instanceof NewerStorageError
     ? { title: 'Update Brimwell to continue', message: 'Your history was saved by a newer version. It is safe, and opens again after the update.' }
@@ -26,6 +27,11 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
       </StatusMessage>
     </View>
   )
+}
+
+/** Renders outside AppProviders, and touches no storage. Retry rebuilds the stores from what is stored. */
+export function CrashScreen(props: ErrorBoundaryProps): ReactElement {
+  return <ColorSchemeContext value={useSystemScheme()}><CrashMessage {...props} /></ColorSchemeContext>
 }
 
 const useStyles = createThemedStyles(colors => ({
