@@ -13,7 +13,7 @@ import { useSheet } from '@/hooks/use-sheet'
 /** Offers automatic backup where it exists and is off. Every button returns to the screen that opened the sheet. */
 export function NewMemberSheet({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigation()
-  const { settings, backup } = useStores()
+  const { settings } = useStores()
   const { commitWrite, saveError } = useSheet(false)
   const { cloudStore } = useServices()
   const { autoBackup } = useSettings()
@@ -22,7 +22,6 @@ export function NewMemberSheet({ children }: { children: ReactNode }): ReactElem
 
   function enableAutoBackup(): void {
     settings.getState().updateSettings({ autoBackup: true })
-    void backup.getState().refresh()
   }
 
   if (!isBackupOffered)
