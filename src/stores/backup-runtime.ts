@@ -1,14 +1,14 @@
 import type { StoreDependencies } from './core-stores'
 import type { BackupContext } from '@/backup/backup-context'
 import type { BackupLocation } from '@/backup/backup-files'
-import type { RunExclusively } from '@/backup/task-queue'
 import type { DestinationId, DestinationStatus } from '@/domain/backup/backup-status'
+import type { RunExclusively } from '@/domain/scheduling/task-queue'
 import type { LocalDate } from '@/domain/time/local-date'
 import type { Timestamp } from '@/domain/time/timestamp'
 import type { LastRestore } from '@/storage/backup-values'
 import type { Database } from '@/storage/database'
 import { readLastBackup } from '@/backup/last-backup'
-import { createTaskQueue } from '@/backup/task-queue'
+import { createTaskQueue } from '@/domain/scheduling/task-queue'
 import { BACKUP_FAILURES, LAST_RESTORE } from '@/storage/backup-values'
 
 export interface BackupData extends Record<DestinationId, DestinationStatus> {

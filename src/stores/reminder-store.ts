@@ -4,6 +4,7 @@ import type { ReminderConfig } from '@/domain/reminders/reminder-config'
 import type { NotificationPermission, NotificationResponse } from '@/services/notifier/notifier'
 import { createStore } from 'zustand/vanilla'
 import { hasEnabledReminder } from '@/domain/reminders/reminder-plan'
+import { createTaskQueue } from '@/domain/scheduling/task-queue'
 import { HANDLED_RESPONSE_KEYS, HAS_OFFERED_REMINDERS } from '@/storage/reminder-values'
 import { REMINDER_CONFIG } from '@/storage/stored-values'
 import { createScheduleSynchronizer } from './schedule-synchronizer'
@@ -36,19 +37,21 @@ export type ReminderStore = StoreApi<ReminderState>
 export function createReminderStore(dependencies: StoreDependencies): ReminderStore {
   const { services: { notifier }, database } = dependencies
   const synchronizeSchedule = createScheduleSynchronizer(dependencies)
-  let lastUpdate = Promise.resolve()
+  const runExclusively = createTaskQueue()
 
   const store = createStore<ReminderState>((set, get) => {
     function enqueueUpdate(readPermission: () => Promise<NotificationPermission>): Promise<void> {
-      lastUpdate = lastUpdate
-        .then(async () => {
+      return runExclusively(async () => {
+        try {
           const permission = await readPermission()
           set({ permission })
           await synchronizeSchedule(permission)
           set({ hasSchedulingError: false })
-        })
-        .catch(() => set({ hasSchedulingError: true }))
-      return lastUpdate
+        }
+        catch {
+          set({ hasSchedulingError: true })
+        }
+      })
     }
 
     return {

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library'
 import { getChart, selectLatestPoint } from '../support/chart-actions'
 import { readStoredDay } from '../support/entry-factories'
+import { logNewTeaTwice } from '../support/logging-actions'
 import { navigateTo, renderApp, resumeApp } from '../support/render-app'
 import { enterText, pressButton } from '../support/user-actions'
 
@@ -12,12 +13,8 @@ async function logWeight(text: string) {
 
 it('check 2: logging "Tea, 250 ml" twice shows a 500 bar for today in the 7-day water chart', async () => {
   await renderApp()
-  await pressButton('Create your drink')
-  await enterText('Name', 'Tea')
-  await enterText('Default amount in ml', '250')
-  await pressButton('Save')
-  await pressButton('Log Tea, 250 ml')
-  await pressButton('Log Tea, 250 ml')
+
+  await logNewTeaTwice()
 
   await navigateTo('/charts')
   await selectLatestPoint()

@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library'
+import { logNewTeaTwice } from '../support/logging-actions'
 import { renderApp } from '../support/render-app'
 import { enterText, pressButton } from '../support/user-actions'
 
@@ -15,13 +16,8 @@ it('check 1: first launch with a target of 2500 opens an empty Today', async () 
 
 it('check 2: logging "Tea, 250 ml" twice fills the ring to 500 ml', async () => {
   await renderApp()
-  await pressButton('Create your drink')
-  await enterText('Name', 'Tea')
-  await enterText('Default amount in ml', '250')
-  await pressButton('Save')
 
-  await pressButton('Log Tea, 250 ml')
-  await pressButton('Log Tea, 250 ml')
+  await logNewTeaTwice()
 
   expect(screen.getByRole('img', { name: 'Water, 500 of 2,000 ml' })).toBeOnTheScreen()
 })

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react'
 import type { MembershipActionResult } from '@/hooks/use-membership-actions'
-import { useEffect } from 'react'
-import { AccessibilityInfo } from 'react-native'
 import { AppText } from '@/components/ui/app-text'
 import { FieldError } from '@/components/ui/field-error'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { useStorefront } from '@/hooks/use-membership-status'
 
 function describeResult(result: MembershipActionResult, storeName: string): { message: string, isError?: boolean } {
@@ -22,9 +21,7 @@ function describeResult(result: MembershipActionResult, storeName: string): { me
 }
 
 function Notice({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message)
-  }, [message])
+  useAnnouncement(message)
 
   return <AppText role="status" variant="label" isCentered>{message}</AppText>
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import { useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { useColors } from '@/hooks/use-theme'
 import { spacing } from '@/theme/metrics'
 import { AppText } from './app-text'
@@ -10,10 +10,7 @@ import { AppText } from './app-text'
 export function FieldError({ children: message }: { children?: string | null }): ReactElement | null {
   const colors = useColors()
 
-  useEffect(() => {
-    if (message)
-      AccessibilityInfo.announceForAccessibility(message)
-  }, [message])
+  useAnnouncement(message)
 
   if (!message)
     return null

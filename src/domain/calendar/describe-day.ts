@@ -1,13 +1,14 @@
 import type { CalendarDay } from './calendar-month'
 import type { Formatter } from '@/domain/format/formatter'
 import { sumVolumeMl } from '@/domain/entries/day-totals'
+import { toMissedTargetPercent } from '@/domain/water/water-target'
 
 /** Returns the spoken equivalent of a day's ring and dots, such as "water 2,500 ml, target met, food, message". */
 export function describeCalendarDay(day: CalendarDay, formatter: Formatter): string {
   if (day.isDamaged)
     return 'couldn’t be read'
 
-  const targetText = day.waterProgress === 1 ? 'target met' : `${Math.min(Math.round(day.waterProgress * 100), 99)}% of target`
+  const targetText = day.waterProgress === 1 ? 'target met' : `${toMissedTargetPercent(day.waterProgress)}% of target`
   const parts = [
     day.drinkEntries.length > 0 && `water ${formatter.formatTotalVolume(sumVolumeMl(day)).text}, ${targetText}`,
     day.foodEntries.length > 0 && 'food',

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/domain/time/local-date'
-import { addDays, listDatesInRange, MIN_LOCAL_DATE } from '@/domain/time/local-date'
+import { addDays, getStartOfWeek, listDatesInRange, MIN_LOCAL_DATE } from '@/domain/time/local-date'
 
 /** A calendar month as YYYY-MM. String order equals chronological order. */
 export type Month = string
@@ -33,10 +33,8 @@ export function listMonthsOfYear(year: number): Month[] {
 
 /** Returns the rows of a month grid, each with 7 dates from firstWeekday (0 is Sunday). The first and last can include dates of adjacent months. */
 export function listWeeks(month: Month, firstWeekday: number): LocalDate[][] {
-  const firstDate = getFirstDate(month)
-  const leadingDayCount = (new Date(firstDate).getUTCDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK
   const weeks: LocalDate[][] = []
-  for (let startDate = addDays(firstDate, -leadingDayCount); getMonth(startDate) <= month; startDate = addDays(startDate, DAYS_PER_WEEK))
+  for (let startDate = getStartOfWeek(getFirstDate(month), firstWeekday); getMonth(startDate) <= month; startDate = addDays(startDate, DAYS_PER_WEEK))
     weeks.push(listDatesInRange(startDate, addDays(startDate, DAYS_PER_WEEK - 1)))
   return weeks
 }

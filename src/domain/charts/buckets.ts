@@ -1,7 +1,8 @@
 import type { DateRange } from './date-range'
 import type { LocalDate } from '@/domain/time/local-date'
 import { daysInWeek } from 'date-fns/constants'
-import { addDays } from '@/domain/time/local-date'
+import { addMonths, getFirstDate, getMonth } from '@/domain/calendar/month'
+import { addDays, getStartOfWeek } from '@/domain/time/local-date'
 import { countRangeDays } from './date-range'
 
 export type Granularity = 'day' | 'week' | 'month' | 'year'
@@ -26,13 +27,12 @@ function getCalendarPeriod(localDate: LocalDate, granularity: Granularity, first
     case 'day':
       return { startDate: localDate, endDate: localDate }
     case 'week': {
-      const startDate = addDays(localDate, -((new Date(localDate).getUTCDay() - firstWeekday + daysInWeek) % daysInWeek))
+      const startDate = getStartOfWeek(localDate, firstWeekday)
       return { startDate, endDate: addDays(startDate, daysInWeek - 1) }
     }
     case 'month': {
-      const startDate = `${localDate.slice(0, 7)}-01`
-      const nextMonth = addDays(startDate, 31).slice(0, 7)
-      return { startDate, endDate: addDays(`${nextMonth}-01`, -1) }
+      const month = getMonth(localDate)
+      return { startDate: getFirstDate(month), endDate: addDays(getFirstDate(addMonths(month, 1)), -1) }
     }
     case 'year':
       return { startDate: `${localDate.slice(0, 4)}-01-01`, endDate: `${localDate.slice(0, 4)}-12-31` }

@@ -2,7 +2,7 @@ import type { Axis } from './chart'
 import type { Formatter, Quantity } from '@/domain/format/formatter'
 import type { VolumeUnit } from '@/domain/units/units'
 import { createQuantity } from '@/domain/format/formatter'
-import { isTargetMet } from '@/domain/water/water-target'
+import { isTargetMet, toMissedTargetPercent } from '@/domain/water/water-target'
 import { createValueAxis } from './axes'
 
 const ML_PER_LITER = 1000
@@ -24,5 +24,5 @@ export function createVolumeAxis(values: number[], volumeUnit: VolumeUnit, forma
 }
 
 export function describeTargetResult(volumeMl: number, targetMl: number, formatter: Formatter): string {
-  return isTargetMet(volumeMl, targetMl) ? 'Target met' : `${Math.min(99, Math.round(volumeMl / targetMl * 100))}% of ${formatter.formatTotalVolume(targetMl).text}`
+  return isTargetMet(volumeMl, targetMl) ? 'Target met' : `${toMissedTargetPercent(volumeMl / targetMl)}% of ${formatter.formatTotalVolume(targetMl).text}`
 }

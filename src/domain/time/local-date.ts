@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants'
+import { daysInWeek, millisecondsInDay } from 'date-fns/constants'
 import { z } from 'zod'
 
 /** A calendar date as YYYY-MM-DD. String order equals chronological order. */
@@ -26,6 +26,11 @@ export function addDays(localDate: LocalDate, dayCount: number): LocalDate {
 /** Returns endDate minus startDate in days; negative when endDate is earlier. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return toEpochDay(endDate) - toEpochDay(startDate)
+}
+
+/** Returns the latest date on or before localDate whose weekday is firstWeekday (0 is Sunday). */
+export function getStartOfWeek(localDate: LocalDate, firstWeekday: number): LocalDate {
+  return addDays(localDate, -((new Date(localDate).getUTCDay() - firstWeekday + daysInWeek) % daysInWeek))
 }
 
 /** Returns every date in [startDate, endDate] in ascending order. */

@@ -20,6 +20,11 @@ export function calculateWaterProgress(totalMl: number, targetMl: number): numbe
   return isTargetMet(totalMl, targetMl) ? 1 : totalMl / targetMl
 }
 
+/** Returns progress, a ratio in [0, 1) of a missed target, as a whole percentage that never rounds up to 100. */
+export function toMissedTargetPercent(progress: number): number {
+  return Math.min(Math.round(progress * 100), 99)
+}
+
 /** Applies targetMl from today on. Earlier dates keep the target that they had. */
 export function changeWaterTarget(targets: WaterTargets, targetMl: number, today: LocalDate): WaterTargets {
   if (targetMl === targets.waterTargetMl)

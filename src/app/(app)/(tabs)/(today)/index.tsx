@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { router } from 'expo-router'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import { StyleSheet, View } from 'react-native'
 import { BackupBanner } from '@/components/backup/backup-banner'
+import { openDay } from '@/components/calendar/open-day'
 import { DaySummaryCard } from '@/components/day/day-summary-card'
 import { EmptyDayCard } from '@/components/day/empty-day-card'
 import { EntryList } from '@/components/day/entry-list'
@@ -31,7 +31,7 @@ export default function TodayRoute(): ReactElement {
     <TabScreen
       title="Today"
       eyebrow={<TodayEyebrow day={day} />}
-      accessory={<Chip label="Yesterday" icon={ChevronLeft} onPress={() => router.navigate(`/day/${addDays(today, -1)}`)} />}
+      accessory={<Chip label="Yesterday" icon={ChevronLeft} onPress={() => openDay(addDays(today, -1))} />}
     >
       <DaySummaryCard day={day} />
       <QuickTiles localDate={null} />
